@@ -1,0 +1,4 @@
+export * from './desk.schema';
+export * from './import.schema';
+export * from './labels.constants';
+export * from './sheets.constants';

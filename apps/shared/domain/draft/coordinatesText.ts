@@ -1,0 +1,41 @@
+import type { LatLng } from '../content';
+
+const NUMBER = String.raw`\d+(?:\.\d+)?`;
+const ANGLE = String.raw`([-+]?${NUMBER})\s*(?:[°º]\s*(?:(${NUMBER})['′’]\s*(?:(${NUMBER})["″”])?)?)?\s*([NSEW])?`;
+const ANGLE_PATTERN = new RegExp(`^${ANGLE}$`, 'i');
+const PAIR_PATTERN =
+  /^(.+?[NS])[\s,;]*(.+[EW])$|^([^\s,;]+)[\s,;]+([^\s,;]+)$/i;
+const MAP_LINK_PATTERN = /^https?:.*?(-?\d+\.\d+)(?:,|%2C|\/)(-?\d+\.\d+)/i;
+
+/** Reads "-87.6", "87,6 W" or 87°36'0"W. Returns null if it is unreadable or beyond `maxDegrees`. */
+export function parseDegrees(text: string, maxDegrees: number): number | null {
+  const match = ANGLE_PATTERN.exec(
+    text.trim().replace('−', '-').replace(',', '.'),
+  );
+  if (!match) {
+    return null;
+  }
+  const [, degrees = '', minutes = 0, seconds = 0, hemisphere = ''] = match;
+  const magnitude =
+    Math.abs(Number(degrees)) + Number(minutes) / 60 + Number(seconds) / 3600;
+  if (magnitude > maxDegrees) {
+    return null;
+  }
+  return degrees.startsWith('-') || /[SW]/i.test(hemisphere)
+    ? -magnitude
+    : magnitude;
+}
+
+/** Reads a latitude and longitude as map apps copy them, or from a map link. */
+export function parseCoordinates(text: string): LatLng | null {
+  const trimmed = text.trim().replace(/^\((.*)\)$/, '$1');
+  const match = MAP_LINK_PATTERN.exec(trimmed) ?? PAIR_PATTERN.exec(trimmed);
+  const [latText = '', lngText = ''] = match?.slice(1).filter(Boolean) ?? [];
+  const lat = parseDegrees(latText, 90);
+  const lng = parseDegrees(lngText, 180);
+  return lat === null || lng === null ? null : { lat, lng };
+}
+
+export function formatCoordinates({ lat, lng }: LatLng): string {
+  return `${lat}, ${lng}`;
+}

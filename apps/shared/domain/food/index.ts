@@ -1,0 +1,2 @@
+export * from './foodResults';
+export * from './offeringDetails';

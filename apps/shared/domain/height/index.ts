@@ -1,0 +1,2 @@
+export * from './heightVerdict';
+export * from './riderHeight';

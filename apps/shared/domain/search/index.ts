@@ -1,0 +1,3 @@
+export { isDietaryPhrase } from './dietary';
+export * from './searchIndex';
+export * from './searchItems';

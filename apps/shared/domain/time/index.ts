@@ -1,0 +1,4 @@
+export * from './duration.constants';
+export * from './timeZone';
+export * from './zonedTime';
+export * from './timestamp';

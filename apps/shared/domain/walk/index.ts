@@ -1,0 +1,2 @@
+export * from './planLink';
+export * from './walkPlan';
