@@ -1,0 +1,26 @@
+export const COMMON_STRINGS = {
+  appName: 'Boothwalk',
+  back: 'Back',
+  loading: 'Loading',
+  close: 'Close',
+  clearSearch: 'Clear search',
+  dismissNotice: 'Dismiss notice',
+  showOnMap: 'Show on map',
+  noLongerListed: 'No longer listed',
+  tabBar: 'Sections',
+  tabs: {
+    food: 'Food',
+    map: 'Map',
+    schedule: 'Schedule',
+    rides: 'Rides',
+    more: 'More',
+  },
+  sides: { north: 'North side', south: 'South side' },
+  formatBooth: (boothNumber: string): string => `Booth ${boothNumber}`,
+  screenError: {
+    title: 'This page could not be shown',
+    message: 'Your stars and rider height are safe.',
+    retry: 'Try again',
+    goHome: 'Back to Food',
+  },
+};

@@ -1,0 +1,80 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement, ReactNode } from 'react';
+import FoodScreen from '../screens/FoodScreen';
+import {
+  BoothScreen,
+  EventDetailScreen,
+  FavoritesScreen,
+  ItemDetailScreen,
+  MapScreen,
+  MoreScreen,
+  RidesScreen,
+  ScheduleScreen,
+} from './lazyScreens';
+import { ScreenBoundary } from './ScreenBoundary';
+import type { ScreenParamList } from './types';
+
+interface TabStackProps {
+  children: ReactNode;
+}
+
+const Stack = createNativeStackNavigator<ScreenParamList>();
+
+function TabStack({ children }: TabStackProps): ReactElement {
+  return (
+    <Stack.Navigator
+      screenOptions={{ headerShown: false }}
+      screenLayout={screen => (
+        <ScreenBoundary>{screen.children}</ScreenBoundary>
+      )}
+    >
+      {children}
+    </Stack.Navigator>
+  );
+}
+
+export function FoodStack(): ReactElement {
+  return (
+    <TabStack>
+      <Stack.Screen name="Food" component={FoodScreen} />
+      <Stack.Screen name="ItemDetail" component={ItemDetailScreen} />
+      <Stack.Screen name="Booth" component={BoothScreen} />
+      <Stack.Screen name="Favorites" component={FavoritesScreen} />
+    </TabStack>
+  );
+}
+
+export function MapStack(): ReactElement {
+  return (
+    <TabStack>
+      <Stack.Screen name="Map" component={MapScreen} />
+      <Stack.Screen name="ItemDetail" component={ItemDetailScreen} />
+      <Stack.Screen name="Booth" component={BoothScreen} />
+    </TabStack>
+  );
+}
+
+export function ScheduleStack(): ReactElement {
+  return (
+    <TabStack>
+      <Stack.Screen name="Schedule" component={ScheduleScreen} />
+      <Stack.Screen name="EventDetail" component={EventDetailScreen} />
+    </TabStack>
+  );
+}
+
+export function RidesStack(): ReactElement {
+  return (
+    <TabStack>
+      <Stack.Screen name="Rides" component={RidesScreen} />
+    </TabStack>
+  );
+}
+
+export function MoreStack(): ReactElement {
+  return (
+    <TabStack>
+      <Stack.Screen name="More" component={MoreScreen} />
+    </TabStack>
+  );
+}

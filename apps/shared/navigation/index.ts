@@ -1,0 +1,2 @@
+export * from './GuideNavigator';
+export type * from './types';

@@ -1,0 +1,12 @@
+import type { CSSProperties, ReactElement } from 'react';
+
+export function BackdropBlur(): ReactElement {
+  return <div style={style} />;
+}
+
+const style: CSSProperties = {
+  position: 'absolute',
+  inset: 0,
+  backdropFilter: 'blur(12px)',
+  WebkitBackdropFilter: 'blur(12px)',
+};

@@ -1,0 +1,4 @@
+import { createBrowserPorts } from './browserPorts';
+import { renderGuide } from './renderGuide';
+
+renderGuide(createBrowserPorts());

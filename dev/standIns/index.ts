@@ -1,0 +1,5 @@
+export * from './adjustableClock';
+export * from './fakeContentSource';
+export * from './fakeLocation';
+export * from './memoryFileStore';
+export * from './memoryStorage';
