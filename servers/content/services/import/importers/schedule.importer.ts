@@ -1,0 +1,162 @@
+import {
+  DAY_MS,
+  formatTimestamp,
+  getDayNumber,
+  getEditDistance,
+  getNameKey,
+  HOUR_MS,
+  MINUTE_MS,
+} from '@boothwalk/shared/domain';
+import {
+  formatNameList,
+  toCoordinatesPosition,
+  type Draft,
+  type DraftRow,
+} from '@boothwalk/shared/domain/draft';
+import { parseYesNo } from '../cells/simpleCells';
+import type { ImportContext } from '../importContext';
+import { matchRows, type MatchRule } from '../matchRows';
+import type { RawRow } from '../sheet.types';
+import type { TableOf } from '../sheetTable';
+import { readCoordinates } from './positionReader';
+import { createTimeReader } from './timeReader';
+
+const MAX_MOVE_MS = 30 * DAY_MS;
+const SUSPICIOUS_LENGTH_MS = 18 * HOUR_MS;
+const MAX_TITLE_EDITS = 2;
+
+type ListedEvent = Omit<DraftRow<'events'>, 'id'>;
+
+/** A sheet may still hold the time that an event had before it was moved in the desk. */
+function getFirstStart(event: ListedEvent): number {
+  return Date.parse(event.originalStartAt ?? event.startAt);
+}
+
+function createMatchRules(timeZone: string): MatchRule<ListedEvent>[] {
+  return [
+    {
+      getKey: event =>
+        `${getNameKey(event.title)} ${getFirstStart(event)} ${event.stageId}`,
+    },
+    { getKey: event => `${getNameKey(event.title)} ${getFirstStart(event)}` },
+    {
+      getKey: event =>
+        `${getNameKey(event.title)} ${Date.parse(event.startAt)}`,
+    },
+    {
+      getKey: event =>
+        `${getNameKey(event.title)} ${getDayNumber(getFirstStart(event), timeZone)}`,
+    },
+    {
+      getKey: event => getNameKey(event.title),
+      isMatch: (event, previous) =>
+        Math.abs(getFirstStart(event) - getFirstStart(previous)) <= MAX_MOVE_MS,
+    },
+    {
+      getKey: event => String(getFirstStart(event)),
+      isMatch: (event, previous) =>
+        getEditDistance(
+          getNameKey(event.title),
+          getNameKey(previous.title),
+          MAX_TITLE_EDITS,
+        ) <= MAX_TITLE_EDITS,
+    },
+  ];
+}
+
+export function importSchedule(
+  table: TableOf<'schedule'>,
+  draft: Draft,
+  context: ImportContext,
+): Draft {
+  const { createId } = context.idFactory;
+  const { timeZone, defaultEventMinutes } = draft.festival;
+  const timeReader = createTimeReader(
+    table,
+    ['date', 'start', 'end', 'endDate', 'movedFrom'],
+    draft,
+    context.nowMs,
+  );
+  const places = [...draft.places];
+  const stageIdsByKey = new Map(
+    places
+      .filter(place => place.kind === 'stage')
+      .map(place => [getNameKey(place.name), place.id]),
+  );
+
+  function readStageId(row: RawRow): string {
+    const name = table.getRequiredName(row, 'stage');
+    let id = stageIdsByKey.get(getNameKey(name));
+    if (id === undefined) {
+      id = createId('places', name);
+      const coordinates = readCoordinates(table, row);
+      places.push({
+        id,
+        name,
+        kind: 'stage',
+        position: coordinates && toCoordinatesPosition(coordinates),
+      });
+      stageIdsByKey.set(getNameKey(name), id);
+    }
+    return id;
+  }
+
+  const listed = table.rows.flatMap((row): ListedEvent[] => {
+    const details = {
+      title: table.getRequiredName(row, 'title'),
+      stageId: readStageId(row),
+      description: table.getText(row, 'description'),
+      cancelled: table.parseCell(row, 'cancelled', parseYesNo) || undefined,
+      originalStartAt: timeReader.readTimestamp(row, 'movedFrom') ?? undefined,
+    };
+    const range = timeReader.readTimeRange(row);
+    if (!range) {
+      return [];
+    }
+    const startMs = Date.parse(range.startAt);
+    if (range.endAt === null) {
+      table.reportProblem(
+        'warning',
+        `There is no end, so the event lasts the default ${defaultEventMinutes} minutes.`,
+        row,
+        'end',
+      );
+    } else if (Date.parse(range.endAt) - startMs > SUSPICIOUS_LENGTH_MS) {
+      table.reportProblem(
+        'warning',
+        'The event lasts more than 18 hours. Check its times.',
+        row,
+        'end',
+      );
+    }
+    const endAt =
+      range.endAt ?? formatTimestamp(startMs + defaultEventMinutes * MINUTE_MS);
+    return [{ ...details, startAt: range.startAt, endAt }];
+  });
+
+  const addedStageNames = places
+    .slice(draft.places.length)
+    .map(place => place.name);
+  if (addedStageNames.length > 0) {
+    table.reportProblem(
+      'warning',
+      `These stages are new and were added: ${formatNameList(addedStageNames)}.`,
+    );
+  }
+
+  const matches = matchRows(listed, draft.events, createMatchRules(timeZone));
+  const events = listed.map(event => {
+    const previous = matches.get(event);
+    return {
+      id: previous?.id ?? createId('events', `${event.title} ${event.startAt}`),
+      ...event,
+      description: table.hasColumn('description')
+        ? event.description
+        : (previous?.description ?? ''),
+      cancelled: table.hasColumn('cancelled')
+        ? event.cancelled
+        : previous?.cancelled,
+    };
+  });
+  return { ...draft, places, events };
+}

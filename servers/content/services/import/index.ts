@@ -1,0 +1,3 @@
+export * from './import.service';
+export * from './sheetDirectory';
+export type { SheetFile } from './sheetFiles';
