@@ -1,4 +1,4 @@
-/** Renders every icon and launch image, for the phone and the web, from assets/mark.svg. */
+/** Renders every icon and launch image, for the phone and the web, from design/mark.svg. */
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import sharp from 'sharp';
@@ -24,7 +24,7 @@ const MASKABLE: Layout = { markSize: 0.6, cornerRadius: 0 };
 const ADAPTIVE_FOREGROUND: Layout = { markSize: 0.47 };
 
 const markSvg = await readFile(
-  path.join(APP_DIRECTORY, 'assets/mark.svg'),
+  path.join(APP_DIRECTORY, 'design/mark.svg'),
   'utf8',
 );
 
