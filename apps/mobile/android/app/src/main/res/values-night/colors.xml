@@ -1,0 +1,3 @@
+<resources>
+    <color name="background">#000000</color>
+</resources>
