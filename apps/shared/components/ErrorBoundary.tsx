@@ -7,6 +7,8 @@ import { EmptyState } from './EmptyState';
 
 interface ErrorBoundaryProps {
   children: ReactNode;
+  /** Replaces the default retry, which renders the children again. */
+  onRetry?: () => void;
   onGoHome?: () => void;
 }
 
@@ -47,7 +49,7 @@ export class ErrorBoundary extends Component<
           <ActionButton
             variant="filled"
             label={strings.retry}
-            onPress={this.clearError}
+            onPress={this.props.onRetry ?? this.clearError}
           />
           {this.props.onGoHome && (
             <ActionButton label={strings.goHome} onPress={this.goHome} />

@@ -7,6 +7,8 @@ import { COMMON_STRINGS, SIZES, SPACING } from '../constants';
 import { Heading } from './Heading';
 import { IconButton } from './IconButton';
 
+const LONG_TITLE_LENGTH = 20;
+
 interface ScreenProps {
   title: string;
   hasBackButton?: boolean;
@@ -45,7 +47,14 @@ export function Screen({
             style={styles.backButton}
           />
         )}
-        <Heading level={1} numberOfLines={3} style={styles.title}>
+        <Heading
+          level={1}
+          variant={
+            title.length > LONG_TITLE_LENGTH ? 'longPageTitle' : 'pageTitle'
+          }
+          numberOfLines={4}
+          style={styles.title}
+        >
           {title}
         </Heading>
         {actions}

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SPACING } from '../constants';
 import { useAppTheme } from '../hooks';
 import { AppText } from './AppText';
 import { getToggleProps } from './toggleProps';
 import { Touchable } from './Touchable';
 
-interface SegmentsProps<Value extends string> {
+interface SegmentsProps<Value extends string | number> {
   /** The group's name, for screen readers. */
   label: string;
   options: readonly { value: Value; label: string }[];
@@ -14,7 +13,7 @@ interface SegmentsProps<Value extends string> {
   onChange: (value: Value) => void;
 }
 
-export function Segments<Value extends string>({
+export function Segments<Value extends string | number>({
   label,
   options,
   value,
@@ -54,7 +53,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: SPACING.md,
+    paddingHorizontal: 10,
     borderBottomWidth: 3,
     borderBottomColor: 'transparent',
   },

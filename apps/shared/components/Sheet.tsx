@@ -30,9 +30,12 @@ const DISMISS_DRAG_DISTANCE = 64;
 interface SheetProps {
   title: string;
   onClose: () => void;
+  onShow?: () => void;
   children: ReactNode;
   /** Stays visible below the scrolling content. */
   footer?: ReactNode;
+  /** For content whose length changes, so that its controls stay in place. */
+  isFullHeight?: boolean;
   testID?: string;
 }
 
@@ -52,8 +55,10 @@ function slideToRest(offset: Animated.Value, durationMs: number): void {
 export function Sheet({
   title,
   onClose,
+  onShow,
   children,
   footer,
+  isFullHeight = false,
   testID,
 }: SheetProps): ReactElement {
   const theme = useAppTheme();
@@ -79,6 +84,7 @@ export function Sheet({
   );
 
   const bodyStyle = {
+    flexGrow: isFullHeight ? 1 : 0,
     backgroundColor: theme.glassOpaque,
     borderColor: theme.glassBorder,
     marginTop: insets.top + SPACING.lg,
@@ -92,6 +98,7 @@ export function Sheet({
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
+      onShow={onShow}
       onRequestClose={onClose}
     >
       <BlurView colorScheme={theme.colorScheme} />

@@ -5,6 +5,8 @@ import { FONT_NAMES, TEXT_VARIANTS, type TextVariant } from '../constants';
 export const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   display: 1.1,
   pageTitle: 1.25,
+  longPageTitle: 1.25,
+  markerLabel: 1.2,
   tabLabel: 1.1,
 };
 

@@ -11,6 +11,40 @@ export interface TintColors {
   soft: string;
 }
 
+const LIGHT_PLAN_COLORS = {
+  ground: '#F7F5F0',
+  block: '#ECE7DC',
+  sidewalk: '#D9D5CC',
+  roadway: '#FFFFFF',
+  crosswalk: '#C4C0B6',
+  lawn: '#CDE8BD',
+  tree: '#A5D292',
+  midway: '#E4DFF8',
+  plaza: '#F8E3C6',
+  parking: '#DDE1E7',
+  water: '#B9DDF5',
+  stall: '#FFC46B',
+  stallOutline: '#B87408',
+  label: '#48484A',
+};
+
+const DARK_PLAN_COLORS: typeof LIGHT_PLAN_COLORS = {
+  ground: '#0B0B0D',
+  block: '#1A1A1D',
+  sidewalk: '#29292D',
+  roadway: '#3B3B41',
+  crosswalk: '#6B6B73',
+  lawn: '#17301F',
+  tree: '#24492F',
+  midway: '#24223F',
+  plaza: '#352A1B',
+  parking: '#23272E',
+  water: '#14304A',
+  stall: '#7A4E0A',
+  stallOutline: '#E0982B',
+  label: '#D1D1D6',
+};
+
 export interface Theme {
   colorScheme: 'light' | 'dark';
   background: string;
@@ -28,6 +62,7 @@ export interface Theme {
   scrim: string;
   shadow: string;
   tints: Record<Tint, TintColors>;
+  plan: typeof LIGHT_PLAN_COLORS;
 }
 
 function createTint(icon: string, text: string, fill: string): TintColors {
@@ -49,6 +84,7 @@ export const LIGHT_THEME: Theme = {
   glassBorder: '#0000001A',
   scrim: '#00000040',
   shadow: '0 8px 24px rgba(0, 0, 0, 0.1)',
+  plan: LIGHT_PLAN_COLORS,
   tints: {
     blue: createTint('#007AFF', '#0062CC', '#0062CC'),
     indigo: createTint('#5856D6', '#5856D6', '#5856D6'),
@@ -73,6 +109,7 @@ export const DARK_THEME: Theme = {
   glassBorder: '#FFFFFF2E',
   scrim: '#00000080',
   shadow: LIGHT_THEME.shadow,
+  plan: DARK_PLAN_COLORS,
   tints: {
     blue: createTint('#0A84FF', '#0A84FF', '#0062CC'),
     indigo: createTint('#5E5CE6', '#A3A1FF', '#5856D6'),
@@ -116,6 +153,7 @@ export const FONT_NAMES = {
 export const TEXT_VARIANTS = {
   display: { fontSize: 40, lineHeight: 48, fontWeight: '700' },
   pageTitle: { fontSize: 28, lineHeight: 34, fontWeight: '700' },
+  longPageTitle: { fontSize: 21, lineHeight: 26, fontWeight: '700' },
   section: { fontSize: 18, lineHeight: 24, fontWeight: '600' },
   rowTitle: { fontSize: 16, lineHeight: 22, fontWeight: '600' },
   body: { fontSize: 16, lineHeight: 24, fontWeight: '400' },
@@ -123,6 +161,7 @@ export const TEXT_VARIANTS = {
   detailStrong: { fontSize: 14, lineHeight: 20, fontWeight: '600' },
   caption: { fontSize: 13, lineHeight: 18, fontWeight: '400' },
   label: { fontSize: 13, lineHeight: 18, fontWeight: '600' },
+  markerLabel: { fontSize: 14, lineHeight: 18, fontWeight: '700' },
   tabLabel: { fontSize: 11, lineHeight: 14, fontWeight: '600' },
 } as const;
 

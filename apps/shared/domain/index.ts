@@ -4,6 +4,7 @@ export * from './food';
 export * from './geo';
 export * from './halfPot';
 export * from './height';
+export * from './map';
 export * from './money';
 export * from './notices';
 export * from './schedule';

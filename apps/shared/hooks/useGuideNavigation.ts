@@ -1,11 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
-import type {
-  MapFocus,
-  ScreenParamList,
-  TabParamList,
-} from '../navigation/types';
+import type { MapFocus } from '../domain';
+import type { ScreenParamList, TabParamList } from '../navigation/types';
 
 export interface GuideNavigation {
   /** Opens in the current tab, which must be Food or Map. */

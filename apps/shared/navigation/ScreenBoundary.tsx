@@ -2,7 +2,7 @@ import { Suspense, type ReactElement, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { ErrorBoundary } from '../components';
 import { COMMON_STRINGS } from '../constants';
-import { useGuideNavigation } from '../hooks';
+import { useGuideNavigation, useServices } from '../hooks';
 
 interface ScreenBoundaryProps {
   children: ReactNode;
@@ -13,6 +13,7 @@ export function ScreenBoundary({
   children,
 }: ScreenBoundaryProps): ReactElement {
   const { openFood } = useGuideNavigation();
+  const { reloadPage } = useServices().ports;
   const spinner = (
     <ActivityIndicator
       aria-label={COMMON_STRINGS.loading}
@@ -20,7 +21,7 @@ export function ScreenBoundary({
     />
   );
   return (
-    <ErrorBoundary onGoHome={openFood}>
+    <ErrorBoundary onRetry={reloadPage} onGoHome={openFood}>
       <Suspense fallback={spinner}>{children}</Suspense>
     </ErrorBoundary>
   );

@@ -4,7 +4,12 @@ import {
 } from '@react-navigation/bottom-tabs';
 import { useContext, type ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import { AppText, NoticeBanner, Touchable } from '../components';
+import {
+  AppText,
+  NoticeBanner,
+  SaveFailureBanner,
+  Touchable,
+} from '../components';
 import { COMMON_STRINGS, SIZES, SPACING } from '../constants';
 import { useAppTheme, useServices } from '../hooks';
 
@@ -70,6 +75,7 @@ export function TabBar({
         { paddingBottom: Math.max(insets.bottom, SPACING.sm) },
       ]}
     >
+      <SaveFailureBanner />
       <NoticeBanner />
       <View
         style={[

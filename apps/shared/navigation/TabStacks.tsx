@@ -10,6 +10,7 @@ import {
   MoreScreen,
   RidesScreen,
   ScheduleScreen,
+  SharedPlanScreen,
 } from './lazyScreens';
 import { ScreenBoundary } from './ScreenBoundary';
 import type { ScreenParamList } from './types';
@@ -40,6 +41,7 @@ export function FoodStack(): ReactElement {
       <Stack.Screen name="ItemDetail" component={ItemDetailScreen} />
       <Stack.Screen name="Booth" component={BoothScreen} />
       <Stack.Screen name="Favorites" component={FavoritesScreen} />
+      <Stack.Screen name="SharedPlan" component={SharedPlanScreen} />
     </TabStack>
   );
 }

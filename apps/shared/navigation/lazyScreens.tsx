@@ -46,6 +46,9 @@ export const RidesScreen = createLazyScreen(
 export const MoreScreen = createLazyScreen(
   () => import('../screens/MoreScreen'),
 );
+export const SharedPlanScreen = createLazyScreen(
+  () => import('../screens/SharedPlanScreen'),
+);
 
 /** Loads the screens one at a time. A failure surfaces when its screen is opened. */
 export async function preloadScreens(): Promise<void> {

@@ -1,4 +1,8 @@
-import type { LinkingOptions } from '@react-navigation/native';
+import {
+  getStateFromPath,
+  type LinkingOptions,
+} from '@react-navigation/native';
+import { SHARED_PLAN_PATH } from '../domain';
 import type { TabParamList } from './types';
 
 /** A URL for each screen: the address bar in a browser, and deep links on a phone. */
@@ -7,6 +11,12 @@ export function createLinkingOptions(
 ): LinkingOptions<TabParamList> {
   return {
     prefixes: ['boothwalk://', guideUrl],
+    // On a phone the path still has its fragment, which becomes the `code` parameter.
+    getStateFromPath: (path, config) =>
+      getStateFromPath(
+        path.replace('#', path.includes('?') ? '&code=' : '?code='),
+        config,
+      ),
     config: {
       screens: {
         FoodTab: {
@@ -16,6 +26,7 @@ export function createLinkingOptions(
             ItemDetail: 'food/:itemId',
             Booth: 'booths/:boothId',
             Favorites: 'favorites',
+            SharedPlan: SHARED_PLAN_PATH,
           },
         },
         MapTab: {

@@ -1,24 +1,17 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { FeatureKind } from '../domain';
-
-/** What the map opens on. Set one key. */
-export interface MapFocus {
-  boothId?: string;
-  featureId?: string;
-  /** Highlights every feature of a kind, or the stops of the visitor's plan. */
-  highlight?: FeatureKind | 'plan';
-}
+import type { MapFocus, Ride } from '../domain';
 
 export type ScreenParamList = {
   Food: undefined;
   ItemDetail: { itemId: string };
   Booth: { boothId: string };
   Favorites: undefined;
+  SharedPlan: { code?: string } | undefined;
   Map: MapFocus | undefined;
   Schedule: { stageId?: string } | undefined;
   EventDetail: { eventId: string };
-  Rides: { rideId?: string } | undefined;
+  Rides: { rideId?: string; kind?: Ride['kind'] } | undefined;
   More: undefined;
 };
 

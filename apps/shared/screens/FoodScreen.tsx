@@ -1,10 +1,73 @@
-import type { ReactElement } from 'react';
-import { LocationBanner, Screen } from '../components';
+import { faRotateRight } from '@fortawesome/free-solid-svg-icons/faRotateRight';
+import { useScrollToTop } from '@react-navigation/native';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useLayoutEffect, useRef, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
+import {
+  ActionButton,
+  BottomOverlay,
+  Screen,
+  ScreenList,
+  Separator,
+} from '../components';
+import { COMMON_STRINGS, FOOD_STRINGS } from '../constants';
+import type { FoodResult } from '../domain';
+import {
+  useContentIndex,
+  useGuideNavigation,
+  useVisitorPosition,
+} from '../hooks';
+import { FavoritesButton } from './Food/FavoritesButton';
+import { FoodControls } from './Food/FoodControls';
+import { FoodRow } from './Food/FoodRow';
+import { FoodSearchField } from './Food/FoodSearchField';
+import { NoFoodResults } from './Food/NoFoodResults';
+import { useFoodSearch } from './Food/useFoodSearch';
 
 export default function FoodScreen(): ReactElement {
+  const { festival } = useContentIndex().bundle;
+  const { origin } = useVisitorPosition();
+  const { openItem } = useGuideNavigation();
+  const search = useFoodSearch();
+  const listRef = useRef<FlashListRef<FoodResult>>(null);
+
+  useScrollToTop(listRef);
+  useLayoutEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [search.criteria]);
+
   return (
-    <Screen title="Food">
-      <LocationBanner />
+    <Screen
+      title={festival?.name || COMMON_STRINGS.appName}
+      actions={<FavoritesButton />}
+    >
+      <FoodSearchField
+        query={search.criteria.text}
+        onChangeQuery={text => search.changeCriteria({ text })}
+      />
+      <ScreenList
+        ref={listRef}
+        testID="food-list"
+        data={search.results.rows}
+        keyExtractor={row => row.item.id}
+        renderItem={({ item: { meters, ...row } }) => (
+          <FoodRow {...row} origin={origin} onOpen={openItem} />
+        )}
+        ItemSeparatorComponent={Separator}
+        ListHeaderComponent={<FoodControls {...search} />}
+        ListEmptyComponent={<NoFoodResults {...search} />}
+        onScrollBeginDrag={Keyboard.dismiss}
+      />
+      {search.sortAgain && (
+        <BottomOverlay>
+          <ActionButton
+            variant="filled"
+            icon={faRotateRight}
+            label={FOOD_STRINGS.sortAgain}
+            onPress={search.sortAgain}
+          />
+        </BottomOverlay>
+      )}
     </Screen>
   );
 }

@@ -67,6 +67,11 @@ export interface Sharing {
     title: string;
     url: string;
   }): Promise<'shared' | 'copied' | 'dismissed'>;
+  /**
+   * Reports the page's URL fragment now and whenever it changes. Only a browser has one,
+   * and there the navigator does not pass it on.
+   */
+  watchFragment?: (onChange: (fragment: string) => void) => Unsubscribe;
 }
 
 export interface BlurViewProps {
@@ -85,6 +90,8 @@ export interface GuidePorts {
   haptics: Haptics;
   clock: Clock;
   sharing: Sharing;
+  /** Only a browser needs this: it remembers a failed download of a screen until the page reloads. */
+  reloadPage?: () => void;
   /** Fills its parent and blurs what is behind it. */
   BlurView: ComponentType<BlurViewProps>;
 }

@@ -1,6 +1,7 @@
 export const COMMON_STRINGS = {
   appName: 'Boothwalk',
   back: 'Back',
+  goBack: 'Go back',
   loading: 'Loading',
   close: 'Close',
   clearSearch: 'Clear search',

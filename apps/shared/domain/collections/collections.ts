@@ -51,3 +51,12 @@ export function isEqualJson(left: unknown, right: unknown): boolean {
     isEqualJson(Reflect.get(left, key), Reflect.get(right, key)),
   );
 }
+
+/** 0 for no values. */
+export function getMedian(values: readonly number[]): number {
+  return (
+    [...values].sort((left, right) => left - right)[
+      Math.floor(values.length / 2)
+    ] ?? 0
+  );
+}

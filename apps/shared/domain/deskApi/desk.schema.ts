@@ -3,12 +3,8 @@ import { timeZoneSchema } from '../content';
 import type { ChangeGroup, Draft, DraftProblem } from '../draft';
 
 export const credentialsSchema = z.object({
-  username: z
-    .string()
-    .check(z.trim(), z.minLength(1, 'Enter your username.'), z.maxLength(100)),
-  password: z
-    .string()
-    .check(z.minLength(1, 'Enter your password.'), z.maxLength(1000)),
+  username: z.string().check(z.trim(), z.minLength(1), z.maxLength(100)),
+  password: z.string().check(z.minLength(1), z.maxLength(1000)),
 });
 
 export const draftResetSchema = z.object({

@@ -1,14 +1,11 @@
 import { groupBy, indexById } from '../collections';
-import type { ContentBundle, LatLng, PlanDrawing } from '../content';
+import type { ContentBundle, PlanDrawing } from '../content';
 import { getDistanceMeters, METERS_PER_FOOT } from '../geo';
 import { OTHER_CATEGORY } from './assembleBundle';
-import { AREA_KINDS, type Draft, type Position } from './draft.schema';
+import { AREA_KINDS, type Draft } from './draft.schema';
 import { createIdFactory, type IdFactory } from './ids';
 import { createEmptyDraft } from './newDraft';
-
-export function toCoordinatesPosition({ lat, lng }: LatLng): Position {
-  return { type: 'coordinates', lat, lng };
-}
+import { toCoordinatesPosition } from './positionText';
 
 function recoverAreas(
   plan: PlanDrawing,

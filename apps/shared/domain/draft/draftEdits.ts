@@ -12,6 +12,7 @@ import {
 import type { IdFactory } from './ids';
 import { addAliases, mergeItems } from './itemEdits';
 import { removeDanglingReferences } from './references';
+import { keepWallTimes } from './timeZoneChange';
 
 const table = z.enum(DRAFT_TABLE_NAMES);
 const values = z.record(z.string(), z.unknown());
@@ -192,10 +193,11 @@ function applyEdit(draft: Draft, edit: DraftEdit, idFactory: IdFactory): Draft {
   }
   if (edit.type === 'setSection') {
     assertUnchanged(draft[edit.section], edit.expected);
-    return {
+    const edited = {
       ...draft,
       [edit.section]: draftSchema.shape[edit.section].parse(edit.value),
     };
+    return keepWallTimes(edited, draft.festival.timeZone);
   }
 
   if (edit.expected) {

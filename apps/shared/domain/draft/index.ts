@@ -1,7 +1,6 @@
 export * from './assembleBundle';
 export * from './buildBundle';
 export * from './bundleToDraft';
-export * from './coordinatesText';
 export * from './draft.schema';
 export * from './draftDiff';
 export * from './draftEdits';
@@ -11,6 +10,8 @@ export * from './itemEdits';
 export * from './liveFields';
 export * from './liveRequests';
 export * from './newDraft';
+export * from './positionText';
 export * from './references';
 export * from './siteLayout';
 export * from './tags';
+export * from './timeZoneChange';

@@ -9,6 +9,10 @@ import { getHalfPotId, type LiveField } from './liveFields';
 
 export const MAX_NOTICE_LENGTH = 200;
 
+export const noticeTextSchema = z
+  .string()
+  .check(z.trim(), z.minLength(1), z.maxLength(MAX_NOTICE_LENGTH));
+
 const { totalCents } = halfPotSchema.shape;
 const eventSlot = z.pick(eventSchema, {
   startAt: true,
@@ -48,9 +52,7 @@ export const liveRequestSchema = z.discriminatedUnion('type', [
   }),
   z.object({
     type: z.literal('postNotice'),
-    text: z
-      .string()
-      .check(z.trim(), z.minLength(1), z.maxLength(MAX_NOTICE_LENGTH)),
+    text: noticeTextSchema,
     expiresAt: noticeSchema.shape.expiresAt,
   }),
   z.object({ type: z.literal('removeNotice'), noticeId: z.string() }),

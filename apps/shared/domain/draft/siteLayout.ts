@@ -1,4 +1,4 @@
-import { groupBy } from '../collections';
+import { getMedian, groupBy } from '../collections';
 import type { LatLng } from '../content';
 import {
   createLocalFrame,
@@ -33,13 +33,6 @@ export interface SiteLayout {
   areas: Map<string, AreaRectangle>;
   /** The booths, places and rides that could be placed, by id. */
   points: Map<string, Point>;
-}
-
-function getMedian(values: number[]): number {
-  return (
-    values.sort((left, right) => left - right)[Math.floor(values.length / 2)] ??
-    0
-  );
 }
 
 function createGround(draft: Draft): Pick<SiteLayout, 'frame' | 'street'> {

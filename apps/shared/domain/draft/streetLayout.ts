@@ -4,9 +4,9 @@ import type { Draft, DraftRow } from './draft.schema';
 
 /** Meters from the center line of the street, or of a cross street. */
 export const STREET_OFFSETS = {
-  booth: 7.5,
-  curb: 11,
-  sidewalkEdge: 15,
+  booth: 10,
+  curb: 14,
+  sidewalkEdge: 18,
   crossCurb: 6,
   crossSidewalkEdge: 9,
 } as const;

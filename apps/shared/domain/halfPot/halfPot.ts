@@ -3,39 +3,35 @@ import { MINUTE_MS } from '../time';
 
 const MAX_TOTAL_AGE_MS = 30 * MINUTE_MS;
 
-export type HalfPotState =
-  | { phase: 'beforeSales'; opensAtMs: number }
-  | { phase: 'onSale'; closesAtMs: number | null }
-  | { phase: 'salesEnded' }
-  | { phase: 'drawn' };
+export interface HalfPotState {
+  /** With daily sales hours, `beforeSales` also covers each night. */
+  phase: 'beforeSales' | 'onSale' | 'salesEnded' | 'drawn';
+  /** Set in the `beforeSales` phase. */
+  opensAtMs?: number;
+}
 
 export function getHalfPotState(halfPot: HalfPot, nowMs: number): HalfPotState {
-  const salesOpenMs = Date.parse(halfPot.salesOpenAt);
-  const drawingMs = Date.parse(halfPot.drawingAt);
-  if (nowMs >= drawingMs) {
+  const { salesOpenAt, drawingAt, salesWindows } = halfPot;
+  if (nowMs >= Date.parse(drawingAt)) {
     return { phase: 'drawn' };
   }
-  if (!halfPot.salesWindows?.length) {
-    return nowMs < salesOpenMs
-      ? { phase: 'beforeSales', opensAtMs: salesOpenMs }
-      : { phase: 'onSale', closesAtMs: null };
-  }
 
-  const [nextWindow] = halfPot.salesWindows
+  const windows = salesWindows?.length
+    ? salesWindows
+    : [{ startAt: salesOpenAt, endAt: drawingAt }];
+  const [nextWindow] = windows
     .map(({ startAt, endAt }) => ({
-      startMs: Math.max(Date.parse(startAt), salesOpenMs),
-      endMs: Math.min(Date.parse(endAt), drawingMs),
+      startMs: Math.max(Date.parse(startAt), Date.parse(salesOpenAt)),
+      endMs: Math.min(Date.parse(endAt), Date.parse(drawingAt)),
     }))
     .filter(({ startMs, endMs }) => startMs < endMs && nowMs < endMs)
     .sort((left, right) => left.startMs - right.startMs);
   if (!nextWindow) {
-    return nowMs < salesOpenMs
-      ? { phase: 'beforeSales', opensAtMs: salesOpenMs }
-      : { phase: 'salesEnded' };
+    return { phase: 'salesEnded' };
   }
   return nowMs < nextWindow.startMs
     ? { phase: 'beforeSales', opensAtMs: nextWindow.startMs }
-    : { phase: 'onSale', closesAtMs: nextWindow.endMs };
+    : { phase: 'onSale' };
 }
 
 export function isTotalOutdated(
@@ -46,11 +42,9 @@ export function isTotalOutdated(
   return isOnline && nowMs - Date.parse(halfPot.updatedAt) > MAX_TOTAL_AGE_MS;
 }
 
-export function getWinnerShareCents({
-  totalCents,
-  winnerSharePercent,
-}: HalfPot): number | null {
-  return winnerSharePercent === undefined
-    ? null
-    : Math.floor((totalCents * winnerSharePercent) / 100);
+export function getWinnerShareCents(
+  totalCents: number,
+  sharePercent: number,
+): number {
+  return Math.floor((totalCents * sharePercent) / 100);
 }

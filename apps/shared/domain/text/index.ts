@@ -4,3 +4,4 @@ export * from './hashText';
 export * from './normalizeText';
 export * from './sortByName';
 export * from './stemWord';
+export * from './wordFilter';

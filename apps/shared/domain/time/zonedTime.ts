@@ -78,7 +78,7 @@ export function formatDayNumber(dayNumber: number, pattern: string): string {
   return format(new UTCDateMini(dayNumber * DAY_MS), pattern);
 }
 
-/** "7:00 PM" today, "Mon, Oct 4, 7:00 PM" on another day, with the year if that differs too. */
+/** "7:00 PM" today, "7:00 PM on Mon, Oct 4" on another day, with the year if that differs too. */
 export function formatTimeWithDay(
   instant: Instant,
   timeZone: string,
@@ -90,7 +90,7 @@ export function formatTimeWithDay(
   const isSameYear =
     formatZoned(instant, timeZone, 'y') === formatZoned(now, timeZone, 'y');
   const dayPattern = isSameYear ? 'EEE, MMM d' : 'EEE, MMM d, y';
-  return `${formatZoned(instant, timeZone, dayPattern)}, ${formatTime(instant, timeZone)}`;
+  return `${formatTime(instant, timeZone)} on ${formatZoned(instant, timeZone, dayPattern)}`;
 }
 
 /**
@@ -108,4 +108,12 @@ export function convertWallTimeToTimestamp(
     offset => getUtcOffsetMs(wallClockMs - offset, timeZone) === offset,
   );
   return formatTimestamp(wallClockMs - (offsetMs ?? offsetBefore));
+}
+
+/** "7:00 PM – 8:30 PM". An end on another day carries its day. */
+export function formatTimeRange(
+  { startAt, endAt }: { startAt: string; endAt: string },
+  timeZone: string,
+): string {
+  return `${formatTime(startAt, timeZone)} – ${formatTimeWithDay(endAt, timeZone, startAt)}`;
 }

@@ -1,2 +1,3 @@
 export * from './planLink';
+export * from './qrCode';
 export * from './walkPlan';

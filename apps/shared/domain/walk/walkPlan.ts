@@ -38,14 +38,14 @@ export function resolveOffering(
   index: ContentIndex,
   offeringId: string,
 ): Offering | undefined {
-  const visitedIds = new Set<string>();
+  const visitedIds: string[] = [];
   let id: string | undefined = offeringId;
   while (
     id !== undefined &&
     !index.offeringsById.has(id) &&
-    !visitedIds.has(id)
+    !visitedIds.includes(id)
   ) {
-    visitedIds.add(id);
+    visitedIds.push(id);
     id = index.retiredOfferingsById.get(id)?.replacedById;
   }
   return index.offeringsById.get(id ?? '');

@@ -1,8 +1,8 @@
 import { faLocationArrow } from '@fortawesome/free-solid-svg-icons/faLocationArrow';
 import type { ReactElement } from 'react';
-import { LOCATION_STRINGS } from '../constants';
-import { useServices, useVisitorPosition } from '../hooks';
-import { Banner } from './Banner';
+import { LOCATION_STRINGS } from '../../constants';
+import { useServices, useVisitorPosition } from '../../hooks';
+import { Banner } from '../../components';
 
 /** Says why distances are from the festival's center, and offers the remedy. */
 export function LocationBanner(): ReactElement | null {

@@ -1,0 +1,6 @@
+export {
+  AppThemeContext,
+  SystemThemeProvider,
+} from '../../contexts/AppThemeContext';
+export * from './Compass';
+export * from './FestivalPlan';

@@ -1,0 +1,111 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { useMemo, useRef, useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { ScreenList, Segments, Separator } from '../../components';
+import { SCHEDULE_STRINGS } from '../../constants';
+import {
+  findCurrentEvent,
+  formatDayNumber,
+  type FestivalEvent,
+  type ScheduleDay,
+} from '../../domain';
+import { useGuideNavigation, useServices } from '../../hooks';
+import { DAY_HEADING_HEIGHT, DayHeading } from './DayHeading';
+import { EventRow } from './EventRow';
+
+interface ScheduleListProps {
+  days: ScheduleDay[];
+}
+
+/** A row without an event is its day's heading. */
+interface ScheduleRow {
+  dayNumber: number;
+  event?: FestivalEvent;
+}
+
+const BELOW_STICKY_HEADING = { viewOffset: -DAY_HEADING_HEIGHT };
+
+/** Opens at what is on now. */
+export function ScheduleList({ days }: ScheduleListProps): ReactElement {
+  const { clock } = useServices().ports;
+  const { openEvent } = useGuideNavigation();
+  const listRef = useRef<FlashListRef<ScheduleRow>>(null);
+  const rows = useMemo(
+    () =>
+      days.flatMap(({ dayNumber, events }): ScheduleRow[] => [
+        { dayNumber },
+        ...events.map(event => ({ dayNumber, event })),
+      ]),
+    [days],
+  );
+  const headingIndexes = useMemo(
+    () => rows.flatMap((row, index) => (row.event ? [] : [index])),
+    [rows],
+  );
+  const [initialIndex] = useState(() => {
+    const currentEvent = findCurrentEvent(
+      days.flatMap(day => day.events),
+      clock.getTime(),
+    );
+    return rows.findIndex(row => row.event === currentEvent);
+  });
+  const [visibleDay, setVisibleDay] = useState(
+    rows[initialIndex]?.dayNumber ?? 0,
+  );
+
+  function scrollToDay(dayNumber: number): void {
+    setVisibleDay(dayNumber);
+    // One point further, so that rounding cannot leave the previous day's heading stuck.
+    void listRef.current?.scrollToIndex({
+      index: rows.findIndex(row => row.dayNumber === dayNumber),
+      viewOffset: 1,
+    });
+  }
+
+  return (
+    <>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.days}
+        contentContainerStyle={styles.daysContent}
+      >
+        <Segments
+          label={SCHEDULE_STRINGS.days}
+          options={days.map(({ dayNumber }) => ({
+            value: dayNumber,
+            label: formatDayNumber(dayNumber, 'EEE d'),
+          }))}
+          value={visibleDay}
+          onChange={scrollToDay}
+        />
+      </ScrollView>
+      <ScreenList
+        ref={listRef}
+        testID="event-list"
+        data={rows}
+        keyExtractor={row => row.event?.id ?? `day ${row.dayNumber}`}
+        getItemType={row => (row.event ? 'event' : 'heading')}
+        renderItem={({ item: row }) =>
+          row.event ? (
+            <EventRow event={row.event} onOpen={openEvent} />
+          ) : (
+            <DayHeading dayNumber={row.dayNumber} />
+          )
+        }
+        ItemSeparatorComponent={Separator}
+        stickyHeaderIndices={headingIndexes}
+        onChangeStickyIndex={index =>
+          setVisibleDay(current => rows[index]?.dayNumber ?? current)
+        }
+        initialScrollIndex={initialIndex}
+        initialScrollIndexParams={BELOW_STICKY_HEADING}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  days: { flexGrow: 0, flexShrink: 0 },
+  daysContent: { flexGrow: 1, flexDirection: 'column' },
+});
