@@ -6,6 +6,12 @@ export function createBrowserSharing(
 ): Sharing {
   return {
     guideUrl,
+    watchFragment(onChange) {
+      const reportFragment = (): void => onChange(location.hash.slice(1));
+      reportFragment();
+      addEventListener('hashchange', reportFragment);
+      return () => removeEventListener('hashchange', reportFragment);
+    },
     async shareLink(link) {
       if (!browser.share) {
         await browser.clipboard.writeText(link.url);
