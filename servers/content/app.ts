@@ -1,5 +1,6 @@
 import { CONTENT_SECURITY_POLICY } from '@boothwalk/config';
 import { EditConflictError } from '@boothwalk/shared/domain/draft';
+import compress from '@fastify/compress';
 import cookie from '@fastify/cookie';
 import helmet from '@fastify/helmet';
 import sensible from '@fastify/sensible';
@@ -100,6 +101,10 @@ const registerSignedInRoutes: RoutePlugin = async (
 
 const registerDeskApi: RoutePlugin = async (app, { config, services }) => {
   await app.register(cookie);
+  await app.register(compress, {
+    encodings: ['gzip'],
+    globalDecompression: false,
+  });
   app.decorateRequest('username', '');
   app.addHook('onRequest', async (request, reply) => {
     reply.header('cache-control', 'no-store');

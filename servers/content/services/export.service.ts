@@ -17,6 +17,7 @@ import {
 } from '@boothwalk/shared/domain/deskApi';
 import {
   formatCoordinates,
+  formatPosition,
   type Draft,
   type Position,
 } from '@boothwalk/shared/domain/draft';
@@ -91,24 +92,12 @@ function listRecords(draft: Draft): SheetRecords {
     ),
   );
 
-  function formatPosition(
+  function getPositionCells(
     position: Position | null,
   ): SheetRecords['places'][number] {
-    switch (position?.type) {
-      case 'coordinates':
-        return {
-          latitude: String(position.lat),
-          longitude: String(position.lng),
-        };
-      case 'besideBooth':
-        return { location: `booth ${booths.get(position.boothId)?.number}` };
-      case 'inArea':
-        return { location: names.get(position.areaId) };
-      case 'streetEnd':
-        return { location: `${position.end} end` };
-      default:
-        return {};
-    }
+    return position?.type === 'coordinates'
+      ? { latitude: String(position.lat), longitude: String(position.lng) }
+      : { location: position && formatPosition(position, draft) };
   }
 
   return {
@@ -133,19 +122,19 @@ function listRecords(draft: Draft): SheetRecords {
         side,
         order,
         cashOnly: formatFlag(cashOnly),
-        ...formatPosition(
+        ...getPositionCells(
           coordinates && { type: 'coordinates', ...coordinates },
         ),
       }),
     ),
     layout: [
       ...draft.crossStreets.map(({ name, position }) => ({
-        ...formatPosition(position),
+        ...getPositionCells(position),
         name,
         kind: CROSS_STREET_LABEL,
       })),
       ...draft.areas.map(area => ({
-        ...formatPosition(area.position),
+        ...getPositionCells(area.position),
         name: area.name,
         kind: AREA_KIND_LABELS[area.kind],
         length: area.lengthFeet,
@@ -153,7 +142,7 @@ function listRecords(draft: Draft): SheetRecords {
       })),
     ],
     places: draft.places.map(place => ({
-      ...formatPosition(place.position),
+      ...getPositionCells(place.position),
       name: place.name,
       kind: FEATURE_KIND_LABELS[place.kind],
       accessible: formatFlag(place.accessible),
@@ -180,7 +169,7 @@ function listRecords(draft: Draft): SheetRecords {
       movedFrom: formatDateTime(event.originalStartAt, timeZone),
     })),
     rides: draft.rides.map(ride => ({
-      ...formatPosition(ride.position),
+      ...getPositionCells(ride.position),
       name: ride.name,
       kind: ride.kind,
       credits: ride.credits,

@@ -3,7 +3,11 @@ import {
   isKnownTimeZone,
   type LatLng,
 } from '@boothwalk/shared/domain';
-import { parseCoordinates, type Draft } from '@boothwalk/shared/domain/draft';
+import {
+  keepWallTimes,
+  parseCoordinates,
+  type Draft,
+} from '@boothwalk/shared/domain/draft';
 import {
   parseAmount,
   parseChoice,
@@ -49,7 +53,7 @@ export function importFestival(
   const [row = { rowNumber: 0, cells: [] }] = table.rows;
   const { festival, street } = draft;
   const name = table.getName(row, 'name') || festival.name;
-  return {
+  const imported = {
     ...draft,
     festival: {
       name,
@@ -83,6 +87,7 @@ export function importFestival(
         ) ?? street.firstBoothEnd,
     },
   };
+  return keepWallTimes(imported, festival.timeZone);
 }
 
 export function importCategories(

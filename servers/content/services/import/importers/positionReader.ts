@@ -1,11 +1,7 @@
+import { getNameKey, type LatLng } from '@boothwalk/shared/domain';
 import {
-  getNameKey,
-  normalizeBoothNumber,
-  type LatLng,
-} from '@boothwalk/shared/domain';
-import {
-  parseCoordinates,
   parseDegrees,
+  parsePosition,
   toCoordinatesPosition,
   type Draft,
   type DraftTableName,
@@ -42,33 +38,6 @@ export function readCoordinates(table: SheetTable, row: RawRow): LatLng | null {
   return lat === null || lng === null ? null : { lat, lng };
 }
 
-function parseLocation(
-  text: string,
-  { booths, areas }: Draft,
-): Position | null {
-  const subject = text.replace(
-    /^((beside|next to|near|behind|after|by|at|in|on) )?(the )?/i,
-    '',
-  );
-  const key = getNameKey(subject);
-  const area = areas.find(({ name }) =>
-    [key, `the${key}`, getNameKey(text)].includes(getNameKey(name)),
-  );
-  if (area) {
-    return { type: 'inArea', areaId: area.id };
-  }
-  if (key === 'westend' || key === 'eastend') {
-    return { type: 'streetEnd', end: key === 'westend' ? 'west' : 'east' };
-  }
-  const boothNumber = normalizeBoothNumber(subject);
-  const booth = booths.find(({ number }) => number === boothNumber);
-  if (booth) {
-    return { type: 'besideBooth', boothId: booth.id };
-  }
-  const coordinates = parseCoordinates(text);
-  return coordinates && toCoordinatesPosition(coordinates);
-}
-
 export function readPosition(
   table: SheetTable,
   row: RawRow,
@@ -79,7 +48,7 @@ export function readPosition(
   if (coordinates || text === '') {
     return coordinates && toCoordinatesPosition(coordinates);
   }
-  const position = parseLocation(text, draft);
+  const position = parsePosition(text, draft);
   if (!position) {
     const message = `“${text}” is not a booth, an area, “west end” or “east end”, so it was not used.`;
     table.reportProblem('warning', message, row, 'location');

@@ -1,0 +1,4 @@
+export * from './useDraft';
+export * from './useFeedback';
+export * from './useLive';
+export * from './useThemeVariables';

@@ -1,0 +1,9 @@
+@import '@fontsource/inter/latin-400.css';
+@import '@fontsource/inter/latin-600.css';
+@import '@fontsource/inter/latin-700.css';
+@import '@fortawesome/fontawesome-svg-core/styles.css';
+@import './base.css';
+@import './controls.css';
+@import './layout.css';
+@import './screens.css';
+@import './print.css';
