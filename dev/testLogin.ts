@@ -1,0 +1,4 @@
+export const TEST_LOGIN = {
+  username: 'volunteer',
+  password: 'kettle-corn-2027',
+};
