@@ -1,4 +1,5 @@
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+const { readFileSync } = require('node:fs');
 const path = require('node:path');
 const tsx = require('tsx/cjs/api');
 
@@ -6,8 +7,15 @@ const { readBuildConfig } = tsx.require('./scripts/buildConfig.ts', __filename);
 
 module.exports = mergeConfig(getDefaultConfig(__dirname), {
   watchFolders: [path.resolve(__dirname, '../..')],
-  // Babel inlines content.url, so the transform cache must be keyed by it.
-  cacheVersion: ['development', 'production']
-    .map(environmentName => readBuildConfig(environmentName).content.url)
-    .join(' '),
+  // Metro's own cache key covers neither the Babel configuration nor the address that it inlines.
+  cacheVersion: [
+    readFileSync(path.join(__dirname, 'babel.config.js'), 'utf8'),
+    readBuildConfig('development').content.url,
+    readBuildConfig('production').content.url,
+  ].join('\n'),
+  server: {
+    // A debug build requests each import() as its own bundle, and Metro answers 404 for
+    // files outside this directory. With lazy=false they are part of the main bundle.
+    rewriteRequestUrl: url => url.replace('lazy=true', 'lazy=false'),
+  },
 });

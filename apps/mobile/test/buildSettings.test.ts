@@ -32,3 +32,11 @@ test('Gradle and CocoaPods receive the host of content.url', () => {
   );
   expect(settings.appLinkHost).toBe('guide.example.org');
 });
+
+test('the development server puts lazily imported screens in the main bundle', () => {
+  const url = runNode(
+    '-p',
+    "require('./metro.config.js').server.rewriteRequestUrl('/index.bundle?lazy=true')",
+  );
+  expect(url.trim()).toBe('/index.bundle?lazy=false');
+});
