@@ -1,4 +1,7 @@
-import { renderAsync, screen } from '@testing-library/react-native';
+import shippedBundle from '@boothwalk/festival/bundle.json';
+import { encodePlan } from '@boothwalk/shared/domain';
+import { act, renderAsync, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { App } from './App';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -29,7 +32,7 @@ beforeEach(() => {
 
 test('opens the shipped copy without a network', async () => {
   await renderAsync(<App />);
-  expect(await screen.findByTestId('tab-food')).toBeVisible();
+  expect((await screen.findAllByTestId('food-row'))[0]).toBeVisible();
 });
 
 test('requests the manifest from content.url', async () => {
@@ -40,3 +43,24 @@ test('requests the manifest from content.url', async () => {
     expect.anything(),
   );
 });
+
+describe.each(['boothwalk://plan', `${__CONTENT_URL__}/plan`])(
+  'a shared plan at %s',
+  baseUrl => {
+    const url = `${baseUrl}#${encodePlan([shippedBundle.offerings[0].id])}`;
+
+    test('opens when the link launches the app', async () => {
+      Linking.getInitialURL.mockResolvedValueOnce(url);
+      await renderAsync(<App />);
+      expect(await screen.findByText('Add 1 item to my plan')).toBeVisible();
+    });
+
+    test('opens while the app is running', async () => {
+      await renderAsync(<App />);
+      await screen.findByTestId('tab-food');
+      const [, listener] = Linking.addEventListener.mock.lastCall;
+      await act(async () => listener({ url }));
+      expect(await screen.findByText('Add 1 item to my plan')).toBeVisible();
+    });
+  },
+);
