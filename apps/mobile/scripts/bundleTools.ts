@@ -40,7 +40,7 @@ export async function buildMetroBundle(
       `--entry-file=${entryFile}`,
       `--platform=${platform}`,
       '--dev=false',
-      '--minify=false',
+      '--minify=true',
       `--bundle-output=${outputPath}`,
       `--sourcemap-output=${sourceMapPath}`,
     ],
