@@ -35,11 +35,16 @@ export function readConfig(
     }
   }
 
-  const result = configSchema.safeParse(sections, { reportInput: true });
+  const result = configSchema.safeParse(sections);
   if (!result.success) {
     const details = result.error.issues.map(
-      issue =>
-        `${issue.path.join('.')} = ${JSON.stringify(issue.input)}: ${issue.message}`,
+      ({ path: [sectionName, key], message }) => {
+        const value = sections[String(sectionName)]?.[String(key)];
+        const name = [sectionName, key].filter(Boolean).join('.');
+        return value === undefined
+          ? `${name}: ${message}`
+          : `${name} = ${JSON.stringify(value)}: ${message}`;
+      },
     );
     throw new Error(`Invalid setting ${details.join('\nInvalid setting ')}`);
   }

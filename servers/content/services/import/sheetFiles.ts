@@ -15,6 +15,8 @@ import {
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const DELIMITER_SAMPLE_LENGTH = 8192;
+const FULLWIDTH_CHARACTERS = /[\uff01-\uff5e]+/g;
+const SCIENTIFIC_NUMBER = /^-?\d(\.\d+)?e[+-]\d\d?$/i;
 const INVISIBLE_CHARACTERS =
   /[\u00ad\u200b\u200e\u200f\u2060\ufeff]|[^\P{Cc}\n\t]/gu;
 
@@ -28,9 +30,11 @@ export interface SheetFile {
 function cleanCell(text: string): string {
   return text
     .normalize()
+    .replace(FULLWIDTH_CHARACTERS, characters => characters.normalize('NFKC'))
     .replace(INVISIBLE_CHARACTERS, '')
     .replace(/[^\S\n]+/g, ' ')
-    .trim();
+    .trim()
+    .replace(SCIENTIFIC_NUMBER, digits => String(Number(digits)));
 }
 
 function decodeText(bytes: Uint8Array): string {

@@ -14,13 +14,15 @@ import {
 } from './sheetDetection';
 import { SheetTable } from './sheetTable';
 
+const FORMULA_ERROR = /^#(N\/A|REF!|VALUE!|DIV\/0!|NAME\?|NUM!|NULL!|ERROR.*)$/;
+
 export interface FileSheets {
   sheets: RawSheet[];
   /** Set when the file stands in for one sheet. */
   kind?: SheetKind;
 }
 
-function reportUnusedCells(table: SheetTable): void {
+function reportUnusedColumns(table: SheetTable): void {
   const usedIndexes = new Set(Object.values(table.columns));
   if (table.kind === 'menu') {
     listDietaryColumns(table).forEach(({ columnIndex }) =>
@@ -40,7 +42,21 @@ function reportUnusedCells(table: SheetTable): void {
       `These ${noun} were not used: ${unusedHeaders.join(', ')}.`,
     );
   }
+}
+
+function reportMalformedRows(table: SheetTable): void {
+  const fields = Object.keys(table.columns);
   for (const row of table.rows) {
+    for (const field of fields.filter(name =>
+      FORMULA_ERROR.test(table.getText(row, name)),
+    )) {
+      table.reportProblem(
+        'error',
+        `The cell holds the formula error ${table.getText(row, field)}.`,
+        row,
+        field,
+      );
+    }
     if (row.cells.slice(table.headers.length).some(Boolean)) {
       table.reportProblem(
         'error',
@@ -74,7 +90,8 @@ function checkTable(table: SheetTable): boolean {
     );
     return false;
   }
-  reportUnusedCells(table);
+  reportUnusedColumns(table);
+  reportMalformedRows(table);
   return true;
 }
 

@@ -140,10 +140,12 @@ export class SheetTable<Field extends string = string> {
   listProblems(): ImportProblem[] {
     return [...this.problems.values()]
       .map(({ problem, rowNumbers }) => {
-        const [row, ...otherRows] = rowNumbers;
+        const [row, ...otherRows] = [...rowNumbers].sort(
+          (left, right) => left - right,
+        );
         const suffix =
           otherRows.length > 0
-            ? ` Also in row ${formatNameList(otherRows)}.`
+            ? ` Also in ${otherRows.length > 1 ? 'rows' : 'row'} ${formatNameList(otherRows)}.`
             : '';
         return { ...problem, row, message: problem.message + suffix };
       })

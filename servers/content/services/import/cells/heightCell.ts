@@ -24,7 +24,7 @@ const MINIMUM = String.raw`(?:(?:must be )?(?:minimum|min\.?|at least)(?: height
 const WITH_ADULT = String.raw`\(?(?:(?:with|w/|accompanied by) ?(?:an? )?(?:adult|parent|guardian)|accompanied)\)?`;
 const ALONE = String.raw`\(?(?:alone|solo|unaccompanied|(?:without|w/o) (?:an )?adult)\)?`;
 const RANGE = String.raw`${LENGTH} ?(?:[-–—]|to) ?${LENGTH}`;
-const SEPARATOR = /^(?:[\s,;./–—-]|or\b|and\b)+/;
+const SEPARATOR = /^(?:[\s,;./()–—-]|or\b|and\b)+/;
 
 interface ClauseRule {
   pattern: RegExp;

@@ -44,8 +44,7 @@ export function parsePrice(text: string): Price {
   if (priceCents !== null || NOT_APPLICABLE.test(text)) {
     return { priceCents, note: null };
   }
-  const isSpreadsheetError = text.startsWith('#');
-  if (!/\d/.test(text) && !isSpreadsheetError) {
+  if (!/\d/.test(text)) {
     return { priceCents: null, note: text };
   }
 

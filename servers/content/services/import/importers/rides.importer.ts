@@ -53,7 +53,7 @@ function readLimit(
 ): number | null {
   return table.parseCell(row, field, text => {
     const inches =
-      text === '0' && field !== 'max'
+      /^0([.,]0+)?$/.test(text) && field !== 'max'
         ? 0
         : parseInches(text, getColumnUnit(table.getHeader(field)));
     if (inches === null && !isNoLimitText(text)) {
@@ -113,12 +113,25 @@ export function importRides(
         row,
       );
     }
+    const kind =
+      table.parseCell(row, 'kind', text => parseChoice(text, KIND_NAMES)) ??
+      previous?.kind ??
+      'ride';
+    if (
+      kind === 'ride' &&
+      [...LIMIT_FIELDS, 'height' as const].every(
+        field => table.getText(row, field) === '',
+      )
+    ) {
+      table.reportProblem(
+        'warning',
+        'This ride has no height, so it shows “No limit”. Write “none” if that is right.',
+        row,
+      );
+    }
     return {
       name,
-      kind:
-        table.parseCell(row, 'kind', text => parseChoice(text, KIND_NAMES)) ??
-        previous?.kind ??
-        'ride',
+      kind,
       credits: table.hasColumn('credits')
         ? table.parseCell(row, 'credits', parseCredits)
         : (previous?.credits ?? null),

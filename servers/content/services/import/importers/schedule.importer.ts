@@ -2,13 +2,16 @@ import {
   DAY_MS,
   formatTimestamp,
   getDayNumber,
+  getDistanceMeters,
   getEditDistance,
   getNameKey,
   HOUR_MS,
   MINUTE_MS,
+  type LatLng,
 } from '@boothwalk/shared/domain';
 import {
   formatNameList,
+  MAX_SITE_RADIUS_METERS,
   toCoordinatesPosition,
   type Draft,
   type DraftRow,
@@ -84,12 +87,31 @@ export function importSchedule(
       .map(place => [getNameKey(place.name), place.id]),
   );
 
+  function readStageCoordinates(row: RawRow): LatLng | null {
+    const coordinates = readCoordinates(table, row);
+    const sitePoint = draft.booths[0]?.coordinates ?? draft.street.westEnd;
+    if (
+      coordinates &&
+      sitePoint &&
+      getDistanceMeters(coordinates, sitePoint) > MAX_SITE_RADIUS_METERS
+    ) {
+      table.reportProblem(
+        'warning',
+        'These coordinates are more than 5 miles from the festival, so they were not used.',
+        row,
+        'latitude',
+      );
+      return null;
+    }
+    return coordinates;
+  }
+
   function readStageId(row: RawRow): string {
     const name = table.getRequiredName(row, 'stage');
     let id = stageIdsByKey.get(getNameKey(name));
     if (id === undefined) {
       id = createId('places', name);
-      const coordinates = readCoordinates(table, row);
+      const coordinates = readStageCoordinates(row);
       places.push({
         id,
         name,

@@ -11,7 +11,11 @@ import {
   createCategoryResolver,
   type CategoryResolver,
 } from './categoryResolver';
-import { readMenuEntries, type MenuEntry } from './menuEntries';
+import {
+  listDietaryColumns,
+  readMenuEntries,
+  type MenuEntry,
+} from './menuEntries';
 import { applyNameVariants } from './nameVariants';
 
 type MenuTable = TableOf<'menu'>;
@@ -52,6 +56,7 @@ function updateItem(
   item: DraftItem,
   entries: MenuEntry[],
   resolver: CategoryResolver,
+  columnTags: string[],
 ): DraftItem {
   const nameKey = getNameKey(item.name);
   const name =
@@ -88,11 +93,12 @@ function updateItem(
       'tags',
     );
   }
-  // A sheet without a Tags column for single items leaves the tags from the desk in place.
-  const keptTags =
-    table.hasColumn('tags') && table.hasColumn('item')
-      ? []
-      : item.tags.filter(tag => !disputedTags.includes(tag));
+  // The item keeps the tags that the sheet has no column for.
+  const hasTagsColumn = table.hasColumn('tags') && table.hasColumn('item');
+  const decidedKeys = [...disputedTags, ...columnTags].map(getNameKey);
+  const keptTags = hasTagsColumn
+    ? []
+    : item.tags.filter(tag => !decidedKeys.includes(getNameKey(tag)));
   return {
     ...item,
     name,
@@ -185,8 +191,9 @@ export function importMenu(
   const draft = applyNameVariants(table, entries, previousDraft, context);
   const entriesByItem = groupEntriesByItem(entries, draft, context);
   const resolver = createCategoryResolver(table, draft, context);
+  const columnTags = listDietaryColumns(table).map(({ tag }) => tag);
   const listedItems = [...entriesByItem].map(([item, itemEntries]) =>
-    updateItem(table, item, itemEntries, resolver),
+    updateItem(table, item, itemEntries, resolver, columnTags),
   );
 
   // An item that the sheet dropped goes, unless it remembers a merge. An export omits unsold items, so they stay.

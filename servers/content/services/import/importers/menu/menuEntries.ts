@@ -111,8 +111,17 @@ function createBoothReader(
         field,
       );
     } else if (booths.length === 0) {
-      const message = `There is no booth “${boothText}”. Add it to the booths, or give this sheet Booth and Organization columns.`;
+      const message = `There is no booth “${boothText}”. Correct it, or add it to the booths with a number and an organization.`;
       table.reportProblem(severity, message, row, field);
+    }
+    const orgName = table.getName(row, 'organization');
+    if (
+      numberedBooth &&
+      orgName &&
+      getNameKey(orgName) !== getNameKey(numberedBooth.orgName)
+    ) {
+      const message = `Booth ${numberedBooth.number} belongs to “${numberedBooth.orgName}”, not “${orgName}”. The number was used.`;
+      table.reportProblem('warning', message, row, 'organization');
     }
     return booths.length === 1 ? booths[0] : undefined;
   };

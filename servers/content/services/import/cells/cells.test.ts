@@ -1,0 +1,96 @@
+import { describe, expect, test } from 'vitest';
+import { parseHeightRule } from './heightCell';
+import { parseListedDish, splitMenuCell } from './menuCell';
+import { parsePrice } from './priceCell';
+
+describe('prices', () => {
+  test.each([
+    ['5', 500],
+    ['$5.00', 500],
+    ['$.50', 50],
+    ['4,50', 450],
+    ['FREE', 0],
+    ['$1,200', 120_000],
+    ['n/a', null],
+  ])('reads %s', (text, priceCents) => {
+    expect(parsePrice(text)).toEqual({ priceCents, note: null });
+  });
+
+  test.each([
+    ['3/$4', 400],
+    ['$5/$9', 500],
+    ['$2 - $4', 200],
+    ['2-4', 200],
+    ['2 for 5', 500],
+    ['$1 each or 3/$2', 100],
+    ['50¢', 50],
+    ['Small $3, Large $5', 300],
+    ['$5, add cheese $1', 500],
+    ['12 oz $4', 400],
+    ['6 $8', 800],
+    ['market price', null],
+  ])(
+    'reads %s as the least that one can pay, and keeps the wording',
+    (text, priceCents) => {
+      expect(parsePrice(text)).toEqual({ priceCents, note: text });
+    },
+  );
+
+  test.each(['-5', '$-5', '5/9', '1.234', '€4.50', '3 tickets'])(
+    'refuses %s',
+    text => {
+      expect(() => parsePrice(text)).toThrow(/is not a price/);
+    },
+  );
+});
+
+describe('heights', () => {
+  test.each([
+    ['36" with adult, 48" alone', [36, 48, null]],
+    ['- 40” W/ADULT - 50” TO RIDE ALONE', [40, 50, null]],
+    ['48" (36" with adult)', [36, 48, null]],
+    ['46" to ride', [null, 46, null]],
+    ['under 52"', [null, null, 52]],
+    ['max 52"', [null, null, 52]],
+    ['34" to ride - maximum 54"', [null, 34, 54]],
+    ['36"-52"', [null, 36, 52]],
+    ['Must be at least 4 feet tall', [null, 48, null]],
+    ['min 122 cm', [null, 48, null]],
+    ['under 42" with an adult', [0, 42, null]],
+    ['none', [null, null, null]],
+  ])('reads %s', (text, [minWithAdultIn, minAloneIn, maxIn]) => {
+    expect(parseHeightRule(text)).toEqual({
+      minWithAdultIn,
+      minAloneIn,
+      maxIn,
+    });
+  });
+
+  test.each([
+    '42" to ride, 48" to drive',
+    '42", 48"',
+    '48" with adult, 36" alone',
+    'under 12',
+    'max 90 lbs',
+    'ask the operator',
+    '48" or age 8',
+  ])('does not guess %s', text => expect(parseHeightRule(text)).toBeNull());
+});
+
+describe('whole menus', () => {
+  test.each([
+    ['Slider (patty, bacon), Tea', ['Slider (patty, bacon)', 'Tea']],
+    ['Bacon, Egg & Cheese; Tea', ['Bacon, Egg & Cheese', 'Tea']],
+    ['Pie (apple, Tea', ['Pie (apple', 'Tea']],
+  ])('splits %s', (text, expected) =>
+    expect(splitMenuCell(text)).toEqual(expected),
+  );
+
+  test('separates a dish’s name, note and price', () => {
+    expect(parseListedDish('and Brat (onions, kraut) - $6')).toEqual({
+      name: 'Brat',
+      note: 'onions, kraut',
+      priceText: '$6',
+    });
+  });
+});
