@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { createFakeLocation } from '../../dev/standIns';
 import { createTestBundle } from './test/createTestBundle';
-import { renderGuide } from './test/renderGuide';
+import { advanceTime, renderGuide } from './test/renderGuide';
 
 const NOTICE = {
   id: 'storm',
@@ -10,10 +10,6 @@ const NOTICE = {
   expiresAt: '2027-10-04T23:00:00Z',
 };
 const bundleWithNotice = createTestBundle({ version: 2, notices: [NOTICE] });
-
-function advanceTime(durationMs) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
 
 function changeAppState(appState) {
   const [, listener] = AppState.addEventListener.mock.lastCall;
@@ -65,4 +61,16 @@ test('remembers a dismissed notice after a restart', async () => {
   await screen.unmountAsync();
   await renderGuide({ bundle: bundleWithNotice, files: ports.files });
   expect(screen.queryByText(NOTICE.text)).toBeNull();
+});
+
+test('a screen that throws shows a way back', async () => {
+  jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  const locale = {
+    usesMetricSystem() {
+      throw new Error('Locale failure');
+    },
+  };
+  const { user } = await renderGuide({ tab: 'rides', locale });
+  await user.press(screen.getByText('Back to Food'));
+  expect(screen.getByText('Corn Dog')).toBeVisible();
 });

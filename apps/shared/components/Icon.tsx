@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 export type { IconDefinition };
 
-interface IconProps {
+export interface IconProps {
   icon: IconDefinition;
   color: string;
   size?: number;

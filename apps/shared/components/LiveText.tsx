@@ -1,4 +1,5 @@
-import { useEffect, useRef, type ReactElement } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect, useRef, type ReactElement } from 'react';
 import { AccessibilityInfo, Platform } from 'react-native';
 import { AppText, type AppTextProps } from './AppText';
 
@@ -16,13 +17,20 @@ export function LiveText({
 }: LiveTextProps): ReactElement {
   const announcedText = useRef(role === 'alert' ? '' : children);
 
-  // iOS has no live regions.
+  const navigation = useContext(NavigationContext);
+
+  // Outside a browser, a Text has no live region that both systems honor.
   useEffect(() => {
-    if (Platform.OS === 'ios' && children !== announcedText.current) {
-      announcedText.current = children;
+    const isChanged = children !== announcedText.current;
+    announcedText.current = children;
+    if (
+      Platform.OS !== 'web' &&
+      isChanged &&
+      navigation?.isFocused() !== false
+    ) {
       AccessibilityInfo.announceForAccessibility(children);
     }
-  }, [children]);
+  }, [children, navigation]);
 
   return (
     <AppText role={role} aria-live="polite" {...textProps}>

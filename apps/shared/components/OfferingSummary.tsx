@@ -25,5 +25,5 @@ export function OfferingSummary({
 }
 
 const styles = StyleSheet.create({
-  summary: { flex: 1, gap: 2 },
+  summary: { flex: 1, gap: 2, paddingVertical: 2 },
 });

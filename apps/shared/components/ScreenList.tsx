@@ -4,6 +4,7 @@ import {
   type FlashListRef,
 } from '@shopify/flash-list';
 import type { ReactElement, Ref } from 'react';
+import { View, type ViewProps } from 'react-native';
 import { useBottomInset } from '../hooks';
 
 interface ScreenListProps<Row> extends FlashListProps<Row> {
@@ -13,11 +14,17 @@ interface ScreenListProps<Row> extends FlashListProps<Row> {
 /** By default FlashList follows the first visible row to wherever a new sort puts it. */
 const KEEP_SCROLL_OFFSET = { disabled: true };
 
+/** The id lets a browser find the cells and keep them in reading order. */
+function ListCell(props: ViewProps): ReactElement {
+  return <View testID="list-cell" {...props} />;
+}
+
 /** A screen's recycling list, with room for the tab bar. */
 export function ScreenList<Row>(props: ScreenListProps<Row>): ReactElement {
   const paddingBottom = useBottomInset();
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
       contentContainerStyle={{ paddingBottom }}

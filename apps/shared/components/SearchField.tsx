@@ -6,7 +6,7 @@ import { COMMON_STRINGS, RADIUS, SIZES, SPACING } from '../constants';
 import { useAppTheme } from '../hooks';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
-import { textStyles } from './textStyles';
+import { getInputFont } from './textStyles';
 
 interface SearchFieldProps extends TextInputProps {
   /** Read by screen readers. */
@@ -32,6 +32,7 @@ export function SearchField({
         placeholderTextColor={theme.textSecondary}
         {...inputProps}
         style={[
+          getInputFont('body'),
           styles.input,
           { color: theme.text, backgroundColor: theme.surface },
         ]}
@@ -55,10 +56,7 @@ export function SearchField({
 
 const styles = StyleSheet.create({
   field: { justifyContent: 'center' },
-  // No lineHeight: it shifts a single-line input's text on iOS.
   input: {
-    fontFamily: textStyles.body.fontFamily,
-    fontSize: textStyles.body.fontSize,
     minHeight: SIZES.touchTarget,
     paddingLeft: 38,
     paddingRight: SIZES.touchTarget,

@@ -39,3 +39,9 @@ export const textStyles = StyleSheet.create(
     variants.map(variant => [variant, createTextStyle(variant)]),
   ) as Record<TextVariant, TextStyle>,
 );
+
+/** A variant without its line height, which shifts a single-line input's text on iOS. */
+export function getInputFont(variant: TextVariant): TextStyle {
+  const { lineHeight, ...font } = textStyles[variant];
+  return font;
+}

@@ -10,6 +10,7 @@ import {
   type Theme as NavigationTheme,
 } from '@react-navigation/native';
 import { useEffect, useMemo, type ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { Icon } from '../components';
 import { COMMON_STRINGS, type Theme } from '../constants';
 import { useAppTheme, useForegroundTasks, useServices } from '../hooks';
@@ -73,7 +74,7 @@ export function GuideNavigator(): ReactElement {
       documentTitle={{ formatter: formatDocumentTitle }}
     >
       <Tab.Navigator
-        backBehavior="fullHistory"
+        backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'history'}
         screenOptions={{ headerShown: false }}
         tabBar={props => <TabBar {...props} />}
       >

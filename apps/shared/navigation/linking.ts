@@ -2,6 +2,7 @@ import {
   getStateFromPath,
   type LinkingOptions,
 } from '@react-navigation/native';
+import { Linking } from 'react-native';
 import { SHARED_PLAN_PATH } from '../domain';
 import type { TabParamList } from './types';
 
@@ -11,6 +12,8 @@ export function createLinkingOptions(
 ): LinkingOptions<TabParamList> {
   return {
     prefixes: ['boothwalk://', guideUrl],
+    // The default gives up after 150 ms, which loses the link on a slow cold start.
+    getInitialURL: () => Linking.getInitialURL(),
     // On a phone the path still has its fragment, which becomes the `code` parameter.
     getStateFromPath: (path, config) =>
       getStateFromPath(

@@ -58,6 +58,7 @@ export default function MapScreen({
 
   return (
     <View
+      testID="map-screen"
       role="main"
       onLayout={measureScreen}
       style={[layoutStyles.fill, { backgroundColor: theme.plan.ground }]}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import Svg, { Circle, Path, Text } from 'react-native-svg';
 import { MAP_STRINGS } from '../../constants';
 import { useAppTheme } from '../../hooks/useAppTheme';
-import { textStyles } from '../textStyles';
+import { PLAN_FONT } from './planFont';
 
 interface CompassProps {
   /** Clockwise from the top. */
@@ -28,7 +28,7 @@ export function Compass({ northDegrees }: CompassProps): ReactElement {
       <Text
         y={4.7}
         fontSize={13}
-        fontFamily={textStyles.label.fontFamily}
+        {...PLAN_FONT}
         textAnchor="middle"
         fill={theme.text}
       >

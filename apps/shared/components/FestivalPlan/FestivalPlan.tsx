@@ -9,7 +9,7 @@ import {
   type Size,
 } from '../../domain';
 import { useAppTheme } from '../../hooks/useAppTheme';
-import { textStyles } from '../textStyles';
+import { PLAN_FONT } from './planFont';
 import { PlanGround } from './PlanGround';
 import { PlanLabel } from './PlanLabel';
 import { RoundSymbol, StallDetail } from './PlanSymbol';
@@ -39,7 +39,6 @@ export const FestivalPlan = memo(function FestivalPlan({
   height,
 }: FestivalPlanProps): ReactElement {
   const theme = useAppTheme();
-  const { fontFamily, fontWeight } = textStyles.label;
   const visibleBox = {
     x: width / 2 - offsetX,
     y: height / 2 - offsetY,
@@ -57,8 +56,7 @@ export const FestivalPlan = memo(function FestivalPlan({
       <Rect width={width} height={height} fill={theme.plan.ground} />
       <G
         transform={`translate(${offsetX} ${offsetY})`}
-        fontFamily={fontFamily}
-        fontWeight={fontWeight as '600' | undefined}
+        {...PLAN_FONT}
         fontSize={LABEL_FONT_SIZE}
       >
         <G transform={`scale(${layout.scale})`}>

@@ -61,8 +61,9 @@ export function formatHeightLimits(
   const formatAloneLimit =
     minWithAdultIn === null ? limits.formatMinimum : limits.formatAlone;
   const parts = [
-    minAloneIn === null && minWithAdultIn === null && limits.noMinimum,
-    minAloneIn !== null && formatAloneLimit(formatHeight(minAloneIn, unit)),
+    (minAloneIn === 0 || (minAloneIn ?? minWithAdultIn) === null) &&
+      limits.noMinimum,
+    minAloneIn && formatAloneLimit(formatHeight(minAloneIn, unit)),
     minWithAdultIn === 0 && limits.anyWithAdult,
     minWithAdultIn &&
       limits.formatWithAdult(formatHeight(minWithAdultIn, unit)),

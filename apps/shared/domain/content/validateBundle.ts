@@ -2,6 +2,8 @@ import { bundleSchema } from './bundle.schema';
 import type { ContentBundle, ContentProblem } from './content.types';
 import { findIntegrityProblems } from './integrityChecks';
 
+const MAX_REPORTED_PROBLEMS = 10;
+
 export type BundleValidation =
   | { isValid: true; bundle: ContentBundle }
   | { isValid: false; problems: ContentProblem[] };
@@ -40,14 +42,14 @@ export function formatContentProblem(problem: ContentProblem): string {
   return `${problem.path.join('.') || 'bundle'}: ${problem.message}`;
 }
 
-/** Like `validateBundle`, but throws an error that lists the problems. */
+/** Like `validateBundle`, but throws an error that lists the first problems. */
 export function parseBundle(
   input: unknown,
   manifestTimeZone?: string,
 ): ContentBundle {
   const validation = validateBundle(input, manifestTimeZone);
   if (!validation.isValid) {
-    const details = validation.problems.map(formatContentProblem).join('\n');
+    const details = validation.problems.slice(0, MAX_REPORTED_PROBLEMS).map(formatContentProblem).join('\n');
     throw new Error(`Invalid content bundle:\n${details}`);
   }
   return validation.bundle;

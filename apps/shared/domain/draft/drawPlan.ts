@@ -5,7 +5,7 @@ import type { SiteLayout } from './siteLayout';
 import { STREET_OFFSETS, type StreetLayout } from './streetLayout';
 
 const MIN_BLOCK_EDGE_METERS = 70;
-const BLOCK_MARGIN_METERS = 3;
+const BLOCK_MARGIN_METERS = 6;
 
 type Interval = readonly [start: number, end: number];
 

@@ -17,7 +17,10 @@ import {
 } from './streetLayout';
 
 export const MAX_SITE_RADIUS_METERS = 5 * METERS_PER_MILE;
-const AREA_GAP_METERS = 3;
+/** Leaves a strip behind the sidewalk for the places that stand beside a booth. */
+const AREA_GAP_METERS = 24;
+/** The share of an area that its markers spread over. Its west edge is left for its name. */
+const AREA_FILL_RATIO = 0.8;
 const MARKER_SPACING_METERS = 12;
 
 export interface AreaRectangle {
@@ -116,11 +119,16 @@ function getGridPoint(
 ): Point {
   const columnCount = Math.min(
     count,
-    Math.ceil(Math.sqrt((count * length) / depth)),
+    Math.ceil(Math.sqrt((count * length * AREA_FILL_RATIO) / depth)),
   );
   const rowCount = Math.ceil(count / columnCount);
   return {
-    x: center.x + (((index % columnCount) + 0.5) / columnCount - 0.5) * length,
+    x:
+      center.x +
+      (0.5 -
+        ((columnCount - (index % columnCount) - 0.5) / columnCount) *
+          AREA_FILL_RATIO) *
+        length,
     y:
       center.y +
       ((Math.floor(index / columnCount) + 0.5) / rowCount - 0.5) * depth,

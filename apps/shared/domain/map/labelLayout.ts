@@ -10,8 +10,10 @@ export const LABEL_FONT_SIZE = 11;
 export const LABEL_LINE_HEIGHT = 13;
 
 /** An estimate for Inter SemiBold, since SVG text cannot be measured before it is drawn. */
-const CHARACTER_WIDTH = 6.1;
+const CHARACTER_WIDTH = 6.2;
 const LABEL_GAP = 4;
+/** Keeps an area's name inside the trees along its edge. */
+const AREA_LABEL_INSET_RATIO = 0.8;
 const MAX_LINES = 2;
 const CROSS_STREET_LABEL_OFFSET = 135;
 const DIRECTIONS = [
@@ -141,7 +143,8 @@ export function placeAreaLabels(context: LayoutContext): MapLabel[] {
       );
       const edgeOffset = Math.max(
         0,
-        ((area?.height ?? 0) * scale - label.height) / 2 - LABEL_GAP,
+        ((area?.height ?? 0) * scale * AREA_LABEL_INSET_RATIO - label.height) /
+          2,
       );
       return placeFirstFitting(
         [-edgeOffset, edgeOffset, 0].map(offset => ({

@@ -10,6 +10,8 @@ import {
 import type { MapMarker, MapScene, SceneMarker } from './mapScene';
 import { DETAIL_PITCHES } from './symbolLayout';
 
+const HIGHLIGHT_ZOOM = 1.4;
+
 /** Every feature of a kind, or the stops of the visitor's plan. */
 export type MapHighlight = FeatureKind | 'plan';
 
@@ -49,10 +51,12 @@ export function getMarkerCamera(
   marker: SceneMarker,
   limits: CameraLimits,
 ): Camera {
-  const isCrowded = marker.kind === 'booth' || marker.kind === 'ride';
+  const detailsByKind: Partial<
+    Record<FeatureKind, keyof typeof DETAIL_PITCHES>
+  > = { booth: 'organizations', ride: 'rideNames' };
   return centerCamera(
     marker,
-    getDetailScale(scene, isCrowded ? 'organizations' : 'placeNames'),
+    getDetailScale(scene, detailsByKind[marker.kind] ?? 'placeNames'),
     limits,
   );
 }
@@ -75,4 +79,12 @@ export function getStopsCamera(
     ),
     limits,
   );
+}
+
+/** Centers on the nearest marker of a kind, from far enough to see several of the others. */
+export function getHighlightCamera(
+  nearest: SceneMarker,
+  limits: CameraLimits,
+): Camera {
+  return centerCamera(nearest, limits.minScale * HIGHLIGHT_ZOOM, limits);
 }

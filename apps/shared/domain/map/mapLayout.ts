@@ -79,8 +79,11 @@ export function layOutMap(
   stalls.forEach(stall => context.grid.reserveBox(stall));
 
   const namedStalls = pitch >= DETAIL_PITCHES.organizations ? stalls : [];
-  const namedIcons =
-    pitch >= DETAIL_PITCHES.placeNames ? icons : emphasizedIcons;
+  const namedIcons = icons.filter(
+    ({ marker }) =>
+      pitch >=
+      DETAIL_PITCHES[marker.kind === 'ride' ? 'rideNames' : 'placeNames'],
+  );
   const labels = [
     ...placeLabels([...icons, ...stalls].filter(isAlwaysNamed)),
     ...placeStreetLabels(context),

@@ -7,6 +7,7 @@ import type { MapScene, SceneMarker } from './mapScene';
 export const DETAIL_PITCHES = {
   rideIcons: 9,
   placeNames: 13,
+  rideNames: 22,
   boothNumbers: 16,
   organizations: 31,
 };
@@ -19,6 +20,12 @@ const MIN_NUMBER_WIDTH = 25;
 const DIGIT_WIDTH = 7;
 const ICON_SIZES = { emphasized: 34, major: 24, minor: 20, dot: 7 };
 const MAJOR_KINDS = ['firstAid', 'restroom', 'stage'];
+
+/** A major icon moves by up to these pixel offsets before it gives up and becomes a dot. */
+const NUDGE_OFFSETS = [0, 6, -6, 12, -12].flatMap(distance => [
+  { x: distance, y: 0 },
+  { x: 0, y: distance },
+]);
 
 export interface MapEmphasis {
   highlightedKind?: string;
@@ -83,8 +90,14 @@ export function placeIcon(
     marker.kind === 'ride' &&
     scene.stallPitch * scale < DETAIL_PITCHES.rideIcons;
   const icon = { ...symbol, width: size, height: size };
-  return !isCrowded && grid.tryReserveBox(icon)
-    ? { ...icon, form: 'icon' }
+  const offsets = isMajorMarker(marker)
+    ? NUDGE_OFFSETS
+    : NUDGE_OFFSETS.slice(0, 1);
+  const placedIcon = offsets
+    .map(offset => ({ ...icon, x: icon.x + offset.x, y: icon.y + offset.y }))
+    .find(candidate => !isCrowded && grid.tryReserveBox(candidate));
+  return placedIcon
+    ? { ...placedIcon, form: 'icon' }
     : { ...symbol, width: ICON_SIZES.dot, height: ICON_SIZES.dot, form: 'dot' };
 }
 

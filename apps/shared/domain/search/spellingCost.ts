@@ -14,6 +14,7 @@ const KEY_POSITIONS = new Map(
 /** Spellings of the same sound, applied in order. */
 const SOUND_RULES: [RegExp, string][] = [
   [/ph/g, 'f'],
+  [/gn(?=[aeiou])/g, 'ny'],
   [/ough/g, 'o'],
   [/gh/g, 'g'],
   [/t?ch|sc?h/g, 'S'],
@@ -26,16 +27,16 @@ const SOUND_RULES: [RegExp, string][] = [
   [/([^aeiouy])le$/, '$1el'],
   [/([aeiouy][^aeiouy]+)e$/, '$1'],
   [/([aeo])[wh](?![aeiou])/g, '$1'],
+  [/a[iy]|ei/g, 'a'],
   [/ee|ea|ie|ey|y/g, 'i'],
   [/oo|ou/g, 'u'],
-  [/ai/g, 'a'],
   [/(.)\1+/g, '$1'],
 ];
 
 export interface WordSound {
   /** Equal for words that sound the same. */
   exact: string;
-  /** Equal for words that differ only in their vowels. */
+  /** Equal for words that differ only in their vowels, or in a Spanish j. */
   loose: string;
 }
 
@@ -44,7 +45,7 @@ export function getWordSound(word: string): WordSound {
     (text, [pattern, sound]) => text.replace(pattern, sound),
     word,
   );
-  return { exact, loose: exact.replace(/[aeiou]+/g, 'a') };
+  return { exact, loose: exact.replace(/[aeiou]+/g, 'a').replaceAll('j', 'h') };
 }
 
 function areKeysAdjacent(left: string, right: string): boolean {

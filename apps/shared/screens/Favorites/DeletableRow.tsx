@@ -62,7 +62,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     paddingRight: SPACING.xs,
-    paddingVertical: 2,
+    paddingVertical: SPACING.xs,
   },
   action: {
     width: SIZES.swipeAction,

@@ -1,5 +1,5 @@
 import { faLocationArrow } from '@fortawesome/free-solid-svg-icons/faLocationArrow';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { LOCATION_STRINGS } from '../../constants';
 import { useServices, useVisitorPosition } from '../../hooks';
 import { Banner } from '../../components';
@@ -8,6 +8,7 @@ import { Banner } from '../../components';
 export function LocationBanner(): ReactElement | null {
   const { status } = useVisitorPosition();
   const { location, ports } = useServices();
+  const [isShowingHelp, setIsShowingHelp] = useState(false);
   if (status === 'located') {
     return null;
   }
@@ -21,21 +22,24 @@ export function LocationBanner(): ReactElement | null {
     label: LOCATION_STRINGS.retry,
     onPress: location.retryTracking,
   };
-  const settings = openSettings && {
-    label: LOCATION_STRINGS.openSettings,
-    onPress: openSettings,
-  };
+  // A page cannot open a browser's settings, so there the button tells the visitor what to change.
+  const settings = isShowingHelp
+    ? { detail: LOCATION_STRINGS.blockedInBrowser, action: retry }
+    : {
+        action: {
+          label: LOCATION_STRINGS.openSettings,
+          onPress: openSettings ?? (() => setIsShowingHelp(true)),
+        },
+      };
   const contentByStatus = {
     undetermined: { action: turnOn },
     denied: { action: turnOn },
-    blocked: settings
-      ? { action: settings }
-      : { detail: LOCATION_STRINGS.blockedInBrowser, action: retry },
+    blocked: settings,
     locating: { message: LOCATION_STRINGS.locating },
     unavailable: { action: retry },
     approximate: {
       detail: LOCATION_STRINGS.approximate,
-      action: settings ?? retry,
+      ...settings,
     },
     farAway: { message: LOCATION_STRINGS.farAway },
   };

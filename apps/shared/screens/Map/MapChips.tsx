@@ -75,6 +75,8 @@ function MapChip({
         </AppText>
         <AppText
           variant="tabLabel"
+          numberOfLines={1}
+          style={!isSelected && styles.shortDetail}
           color={isSelected ? 'onFill' : 'textSecondary'}
         >
           {detail}
@@ -138,6 +140,8 @@ const styles = StyleSheet.create({
     gap: 6,
     paddingHorizontal: SPACING.sm,
   },
+  // Short enough for a third chip to show at the edge of a phone.
+  shortDetail: { maxWidth: 116 },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

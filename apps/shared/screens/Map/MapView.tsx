@@ -7,6 +7,7 @@ import {
   centerCamera,
   getCameraLimits,
   getDetailScale,
+  getHighlightCamera,
   getMarkerCamera,
   getOverviewCamera,
   getStopsCamera,
@@ -66,7 +67,9 @@ export function MapView({
   function getFocusCamera(): Camera | undefined {
     const marker = scene.markers.find(({ id }) => id === markerId);
     if (marker) {
-      return getMarkerCamera(scene, marker, limits);
+      return highlight && highlight !== 'ride'
+        ? getHighlightCamera(marker, limits)
+        : getMarkerCamera(scene, marker, limits);
     }
     return highlight === 'plan'
       ? getStopsCamera(scene, emphasis.stopBoothIds, limits)

@@ -20,6 +20,8 @@ import {
 } from '../../hooks';
 import { HeightBadge, RideDetails } from '../Rides/RideDetails';
 
+const SHEET_CLOSE_DELAY_MS = 32;
+
 interface MarkerLinksProps {
   marker: MapMarker;
   onCloseSheet: () => void;
@@ -137,7 +139,7 @@ export function MarkerLinks({
   function followLink(navigate: (navigation: GuideNavigation) => void): void {
     onCloseSheet();
     // The sheet must be unmounted before the screen transition starts.
-    requestAnimationFrame(() => navigate(navigation));
+    setTimeout(() => navigate(navigation), SHEET_CLOSE_DELAY_MS);
   }
 
   if (marker.booth) {

@@ -25,6 +25,7 @@ const MOMENTUM_SECONDS = MOMENTUM_DURATION_MS / 1000 / 3;
 const MIN_MOMENTUM_SPEED = 150;
 const DOUBLE_TAP_DELAY_MS = 200;
 const MAX_TAP_DISTANCE = 12;
+const MAX_DOUBLE_TAP_DISTANCE = 32;
 
 /** Pan, pinch, double tap and tap. All but `onTap` run on the UI thread. */
 export function useMapGestures(
@@ -77,6 +78,7 @@ export function useMapGestures(
   const doubleTap = useTapGesture({
     numberOfTaps: 2,
     maxDelay: DOUBLE_TAP_DELAY_MS,
+    maxDistance: MAX_DOUBLE_TAP_DISTANCE,
     onActivate: ({ x, y }) => {
       'worklet';
       moveCamera(

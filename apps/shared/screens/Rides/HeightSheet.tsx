@@ -1,13 +1,14 @@
 import { useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { Platform, StyleSheet, TextInput, View } from 'react-native';
 import {
   ActionButton,
   AppText,
+  getInputFont,
   layoutStyles,
   LiveText,
+  MAX_FONT_SCALES,
   Segments,
   Sheet,
-  textStyles,
 } from '../../components';
 import { RADIUS, RIDES_STRINGS, SPACING } from '../../constants';
 import {
@@ -23,6 +24,9 @@ const UNIT_OPTIONS = (['in', 'cm'] as const).map(value => ({
   value,
   label: STRINGS.units[value],
 }));
+
+/** Android does not raise the keyboard for a field that is focused as its modal appears. */
+const FOCUS_DELAY_MS = Platform.OS === 'android' ? 100 : 0;
 
 interface HeightSheetProps {
   onClose: () => void;
@@ -91,7 +95,7 @@ export function HeightSheet({ onClose }: HeightSheetProps): ReactElement {
       title={STRINGS.title}
       footer={footer}
       onClose={onClose}
-      onShow={() => inputRef.current?.focus()}
+      onShow={() => setTimeout(() => inputRef.current?.focus(), FOCUS_DELAY_MS)}
     >
       <Segments
         label={STRINGS.unitLabel}
@@ -111,11 +115,12 @@ export function HeightSheet({ onClose }: HeightSheetProps): ReactElement {
           autoComplete="off"
           selectTextOnFocus
           maxLength={20}
+          maxFontSizeMultiplier={MAX_FONT_SCALES.pageTitle}
           value={text}
           onChangeText={setText}
           onSubmitEditing={submitHeight}
           style={[
-            textStyles.pageTitle,
+            getInputFont('pageTitle'),
             styles.input,
             { color: theme.text, backgroundColor: theme.surface },
           ]}

@@ -1,6 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useMemo, useRef, useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { Platform, ScrollView, StyleSheet } from 'react-native';
 import { ScreenList, Segments, Separator } from '../../components';
 import { SCHEDULE_STRINGS } from '../../constants';
 import {
@@ -23,6 +23,7 @@ interface ScheduleRow {
   event?: FestivalEvent;
 }
 
+const STICKY_HEADING_CONFIG = { useNativeDriver: Platform.OS !== 'web' };
 const BELOW_STICKY_HEADING = { viewOffset: -DAY_HEADING_HEIGHT };
 
 /** Opens at what is on now. */
@@ -95,6 +96,7 @@ export function ScheduleList({ days }: ScheduleListProps): ReactElement {
         }
         ItemSeparatorComponent={Separator}
         stickyHeaderIndices={headingIndexes}
+        stickyHeaderConfig={STICKY_HEADING_CONFIG}
         onChangeStickyIndex={index =>
           setVisibleDay(current => rows[index]?.dayNumber ?? current)
         }
