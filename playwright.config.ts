@@ -13,9 +13,11 @@ export default defineConfig({
   reporter: 'list',
   use: {
     launchOptions: { executablePath: findChromium() },
+    actionTimeout: 15_000,
     viewport: { width: 390, height: 844 },
     hasTouch: true,
     locale: 'en-US',
+    permissions: [],
     serviceWorkers: 'block',
   },
 });

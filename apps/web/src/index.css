@@ -14,3 +14,21 @@ body,
   display: flex;
   flex-direction: column;
 }
+
+:focus-visible {
+  outline: 2px solid #007aff;
+  outline-offset: -2px;
+}
+
+.skip-button {
+  position: absolute;
+  z-index: 1;
+  padding: 14px 16px;
+  font:
+    600 1rem Inter,
+    sans-serif;
+}
+
+.skip-button:not(:focus) {
+  clip-path: inset(50%);
+}

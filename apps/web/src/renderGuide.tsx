@@ -1,6 +1,7 @@
 import { Guide } from '@boothwalk/shared';
 import type { GuidePorts } from '@boothwalk/shared/types';
 import { createRoot } from 'react-dom/client';
+import { installFocusManagement, SkipButton } from './accessibility';
 import './index.css';
 
 export function renderGuide(ports: GuidePorts): void {
@@ -8,5 +9,11 @@ export function renderGuide(ports: GuidePorts): void {
   if (container === null) {
     throw new Error('The page has no element with id "root"');
   }
-  createRoot(container).render(<Guide ports={ports} />);
+  installFocusManagement();
+  createRoot(container).render(
+    <>
+      <SkipButton />
+      <Guide ports={ports} />
+    </>,
+  );
 }

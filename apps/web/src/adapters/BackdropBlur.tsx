@@ -7,6 +7,6 @@ export function BackdropBlur(): ReactElement {
 const style: CSSProperties = {
   position: 'absolute',
   inset: 0,
-  backdropFilter: 'blur(12px)',
-  WebkitBackdropFilter: 'blur(12px)',
+  backdropFilter: 'blur(8px)',
+  WebkitBackdropFilter: 'blur(8px)',
 };
