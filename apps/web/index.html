@@ -24,6 +24,12 @@
     />
     <link rel="icon" href="/icon.svg" type="image/svg+xml" />
     <link rel="apple-touch-icon" href="/apple-touch-icon.png" />
+    <link
+      rel="preload"
+      href="../../festival/bundle.json"
+      as="fetch"
+      crossorigin
+    />
     <title>Boothwalk</title>
   </head>
   <body>

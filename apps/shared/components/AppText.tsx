@@ -1,10 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
-import type { TextVariant, Theme, Tint } from '../constants';
-import { useAppTheme } from '../hooks';
+import { TINTS, type TextVariant, type Theme } from '../constants';
+import { createRecord } from '../domain';
+import { createThemedStyles } from '../hooks';
 import { MAX_FONT_SCALES, textStyles } from './textStyles';
 
-export type TextColor = 'text' | 'textSecondary' | 'onFill' | Tint;
+const TEXT_COLORS = ['text', 'textSecondary', 'onFill', ...TINTS] as const;
+
+export type TextColor = (typeof TEXT_COLORS)[number];
 
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -26,7 +29,7 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps): ReactElement {
-  const theme = useAppTheme();
+  const colorStyles = useColorStyles();
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
@@ -34,12 +37,16 @@ export function AppText({
       style={[
         textStyles[variant],
         tabular && styles.tabular,
-        { color: getTextColor(theme, color) },
+        colorStyles[color],
         style,
       ]}
     />
   );
 }
+
+const useColorStyles = createThemedStyles(theme =>
+  createRecord(TEXT_COLORS, color => ({ color: getTextColor(theme, color) })),
+);
 
 const styles = StyleSheet.create({
   tabular: { fontVariant: ['tabular-nums'] },

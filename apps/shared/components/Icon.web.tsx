@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import type { IconProps } from './Icon';
 
 /** Font Awesome's glyphs may overflow their box by this much, above and below. */
@@ -6,7 +6,11 @@ const GLYPH_OVERFLOW = 32;
 const STYLE = { flexShrink: 0 };
 
 /** A browser draws the same glyph itself, which keeps two libraries out of the first screen's download. */
-export function Icon({ icon, color, size = 16 }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  icon,
+  color,
+  size = 16,
+}: IconProps): ReactElement {
   const [width, height, , , path] = icon.icon;
   return (
     <svg
@@ -19,4 +23,4 @@ export function Icon({ icon, color, size = 16 }: IconProps): ReactElement {
       <path d={String(path)} fill={color} />
     </svg>
   );
-}
+});

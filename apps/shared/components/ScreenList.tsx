@@ -14,6 +14,9 @@ interface ScreenListProps<Row> extends FlashListProps<Row> {
 /** By default FlashList follows the first visible row to wherever a new sort puts it. */
 const KEEP_SCROLL_OFFSET = { disabled: true };
 
+/** FlashList's default on a phone. In a browser it would draw twice as far. */
+const DRAW_DISTANCE = 250;
+
 /** The id lets a browser find the cells and keep them in reading order. */
 function ListCell(props: ViewProps): ReactElement {
   return <View testID="list-cell" {...props} />;
@@ -25,6 +28,7 @@ export function ScreenList<Row>(props: ScreenListProps<Row>): ReactElement {
   return (
     <FlashList
       CellRendererComponent={ListCell}
+      drawDistance={DRAW_DISTANCE}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
       contentContainerStyle={{ paddingBottom }}

@@ -1,13 +1,19 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../constants';
-import { useAppTheme } from '../hooks';
+import { createThemedStyles } from '../hooks';
 
-export function Separator(): ReactElement {
-  const theme = useAppTheme();
-  return <View style={[styles.line, { backgroundColor: theme.border }]} />;
-}
+/** A list passes its separator the neighboring rows, which must not render it again. */
+const ignoreProps = (): boolean => true;
 
-const styles = StyleSheet.create({
-  line: { height: StyleSheet.hairlineWidth, marginHorizontal: SPACING.gutter },
-});
+export const Separator = memo(function Separator(): ReactElement {
+  return <View style={useStyles().line} />;
+}, ignoreProps);
+
+const useStyles = createThemedStyles(theme => ({
+  line: {
+    height: StyleSheet.hairlineWidth,
+    marginHorizontal: SPACING.gutter,
+    backgroundColor: theme.border,
+  },
+}));

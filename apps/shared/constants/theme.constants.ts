@@ -1,4 +1,13 @@
-export type Tint = 'blue' | 'indigo' | 'green' | 'orange' | 'red' | 'gray';
+export const TINTS = [
+  'blue',
+  'indigo',
+  'green',
+  'orange',
+  'red',
+  'gray',
+] as const;
+
+export type Tint = (typeof TINTS)[number];
 
 export interface TintColors {
   /** Icons and markers. */

@@ -1,3 +1,4 @@
+export * from './createThemedStyles';
 export * from './useAppTheme';
 export * from './useBottomInset';
 export * from './useClockValue';

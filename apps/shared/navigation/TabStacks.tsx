@@ -1,5 +1,8 @@
+import { useIsFocused } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement, ReactNode } from 'react';
+import { Platform, View, type ViewStyle } from 'react-native';
+import { layoutStyles } from '../components';
 import FoodScreen from '../screens/FoodScreen';
 import {
   BoothScreen,
@@ -21,16 +24,32 @@ interface TabStackProps {
 
 const Stack = createNativeStackNavigator<ScreenParamList>();
 
+/** A browser only stacks the other tabs behind this one, where they would still be painted and take the focus. */
+const INACTIVE_TAB_STYLE = Platform.select({
+  web: { contentVisibility: 'hidden' } as ViewStyle,
+});
+
+function TabScene({ children }: TabStackProps): ReactElement {
+  return (
+    <View style={[layoutStyles.fill, !useIsFocused() && INACTIVE_TAB_STYLE]}>
+      {children}
+    </View>
+  );
+}
+
 function TabStack({ children }: TabStackProps): ReactElement {
   return (
-    <Stack.Navigator
-      screenOptions={{ headerShown: false }}
-      screenLayout={screen => (
-        <ScreenBoundary>{screen.children}</ScreenBoundary>
-      )}
-    >
-      {children}
-    </Stack.Navigator>
+    <TabScene>
+      {' '}
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={screen => (
+          <ScreenBoundary>{screen.children}</ScreenBoundary>
+        )}
+      >
+        {children}
+      </Stack.Navigator>
+    </TabScene>
   );
 }
 

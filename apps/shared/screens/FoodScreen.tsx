@@ -1,7 +1,7 @@
 import { faRotateRight } from '@fortawesome/free-solid-svg-icons/faRotateRight';
 import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
-import { useLayoutEffect, useRef, type ReactElement } from 'react';
+import { useCallback, useLayoutEffect, useRef, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import {
   ActionButton,
@@ -36,6 +36,13 @@ export default function FoodScreen(): ReactElement {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [search.criteria]);
 
+  const renderRow = useCallback(
+    ({ item: { meters, ...row } }: { item: FoodResult }) => (
+      <FoodRow {...row} origin={origin} onOpen={openItem} />
+    ),
+    [origin, openItem],
+  );
+
   return (
     <Screen
       title={festival?.name || COMMON_STRINGS.appName}
@@ -50,9 +57,7 @@ export default function FoodScreen(): ReactElement {
         testID="food-list"
         data={search.results.rows}
         keyExtractor={row => row.item.id}
-        renderItem={({ item: { meters, ...row } }) => (
-          <FoodRow {...row} origin={origin} onOpen={openItem} />
-        )}
+        renderItem={renderRow}
         ItemSeparatorComponent={Separator}
         ListHeaderComponent={<FoodControls {...search} />}
         ListEmptyComponent={<NoFoodResults {...search} />}

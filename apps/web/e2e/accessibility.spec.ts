@@ -138,3 +138,15 @@ test('with reduced motion, the map jumps instead of gliding', async ({
   await expect(getVisibleText(page, 'WEST END')).not.toBeInViewport();
   expect(await scene.evaluate(element => element.transforms.size)).toBe(2);
 });
+
+test('the keyboard never enters another tab’s screen', async ({ page }) => {
+  await page.goto('/rides');
+  await expect(page.getByTestId('ride-row').first()).toBeVisible();
+  await page.getByTestId('tab-food').click();
+  await expect(page.getByTestId('food-row').first()).toBeVisible();
+  await page.keyboard.press('Shift+Tab');
+  await expect(page.locator(':focus')).toHaveAttribute(
+    'data-testid',
+    'food-row-star',
+  );
+});

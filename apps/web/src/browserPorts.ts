@@ -10,18 +10,22 @@ import { createBrowserStorage } from './adapters/storage.adapter';
 const IMPERIAL_REGIONS = ['US', 'LR', 'MM'];
 const TAP_VIBRATION_MS = 10;
 
-export function createBrowserPorts(): GuidePorts {
+function usesMetricSystem(): boolean {
+  // Some systems append a variant that is not valid in a language tag, as in "en-US@posix".
   const { region = '' } = new Intl.Locale(
-    new Intl.NumberFormat().resolvedOptions().locale,
+    navigator.language.replace(/@.*/, ''),
   ).maximize();
-  const isMetric = !IMPERIAL_REGIONS.includes(region);
+  return !IMPERIAL_REGIONS.includes(region);
+}
+
+export function createBrowserPorts(): GuidePorts {
   return {
     loadShippedBundle: async () => (await fetch(shippedBundleUrl)).json(),
     contentSource: createHttpContentSource(location.origin),
     files: createIndexedDbFileStore(),
     storage: createBrowserStorage(),
     location: createBrowserLocation(navigator),
-    locale: { usesMetricSystem: () => isMetric },
+    locale: { usesMetricSystem },
     haptics: { playTap: () => navigator.vibrate?.(TAP_VIBRATION_MS) },
     clock: { getTime: () => Date.now() },
     sharing: createBrowserSharing(navigator, location.origin),

@@ -32,3 +32,8 @@ body,
 .skip-button:not(:focus) {
   clip-path: inset(50%);
 }
+
+/* A recycled row is laid out by itself, without the page around it. */
+[data-testid='list-cell'] {
+  contain: layout style;
+}

@@ -60,3 +60,13 @@ export function getMedian(values: readonly number[]): number {
     ] ?? 0
   );
 }
+
+export function createRecord<Key extends string, Value>(
+  keys: readonly Key[],
+  getValue: (key: Key) => Value,
+): Record<Key, Value> {
+  return Object.fromEntries(keys.map(key => [key, getValue(key)])) as Record<
+    Key,
+    Value
+  >;
+}

@@ -49,7 +49,10 @@ export function parseBundle(
 ): ContentBundle {
   const validation = validateBundle(input, manifestTimeZone);
   if (!validation.isValid) {
-    const details = validation.problems.slice(0, MAX_REPORTED_PROBLEMS).map(formatContentProblem).join('\n');
+    const details = validation.problems
+      .slice(0, MAX_REPORTED_PROBLEMS)
+      .map(formatContentProblem)
+      .join('\n');
     throw new Error(`Invalid content bundle:\n${details}`);
   }
   return validation.bundle;

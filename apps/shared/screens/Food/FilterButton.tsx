@@ -8,7 +8,7 @@ import { FilterSheet } from './FilterSheet';
 interface FilterButtonProps {
   filters: FoodFilters;
   resultCount: number;
-  onChange: (filters: FoodFilters) => void;
+  onChange: (changes: Partial<FoodFilters>) => void;
 }
 
 export function FilterButton(props: FilterButtonProps): ReactElement {

@@ -23,7 +23,7 @@ const STRINGS = FOOD_STRINGS.filters;
 interface FilterSheetProps {
   filters: FoodFilters;
   resultCount: number;
-  onChange: (filters: FoodFilters) => void;
+  onChange: (changes: Partial<FoodFilters>) => void;
   onClose: () => void;
 }
 
@@ -69,12 +69,9 @@ export function FilterSheet({
         <Chip
           label={STRINGS.allCategories}
           isSelected={filters.categoryId === null}
-          onPress={() => onChange({ ...filters, categoryId: null })}
+          onPress={() => onChange({ categoryId: null })}
         />
-        <CategoryChips
-          selectedId={filters.categoryId}
-          onSelect={categoryId => onChange({ ...filters, categoryId })}
-        />
+        <CategoryChips selectedId={filters.categoryId} onChange={onChange} />
       </FilterGroup>
       <FilterGroup title={STRINGS.side}>
         {[null, ...STREET_SIDES].map(side => (
@@ -82,7 +79,7 @@ export function FilterSheet({
             key={String(side)}
             label={side ? COMMON_STRINGS.sides[side] : STRINGS.bothSides}
             isSelected={filters.side === side}
-            onPress={() => onChange({ ...filters, side })}
+            onPress={() => onChange({ side })}
           />
         ))}
       </FilterGroup>
@@ -94,7 +91,7 @@ export function FilterSheet({
               maxPriceCents ? formatDollars(maxPriceCents) : STRINGS.anyPrice
             }
             isSelected={filters.maxPriceCents === maxPriceCents}
-            onPress={() => onChange({ ...filters, maxPriceCents })}
+            onPress={() => onChange({ maxPriceCents })}
           />
         ))}
       </FilterGroup>

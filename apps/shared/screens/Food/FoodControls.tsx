@@ -23,6 +23,7 @@ export function FoodControls({
   criteria,
   results,
   changeCriteria,
+  changeFilters,
 }: FoodSearch): ReactElement {
   const { filters, sort } = criteria;
   const { rows, fallback } = results;
@@ -31,9 +32,7 @@ export function FoodControls({
       <ChipRow>
         <CategoryChips
           selectedId={filters.categoryId}
-          onSelect={categoryId =>
-            changeCriteria({ filters: { ...filters, categoryId } })
-          }
+          onChange={changeFilters}
         />
       </ChipRow>
       <View style={[layoutStyles.spread, styles.sortRow]}>
@@ -46,7 +45,7 @@ export function FoodControls({
         <FilterButton
           filters={filters}
           resultCount={rows.length}
-          onChange={value => changeCriteria({ filters: value })}
+          onChange={changeFilters}
         />
       </View>
       <Separator />

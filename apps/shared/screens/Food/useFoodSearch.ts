@@ -1,8 +1,15 @@
-import { useEffect, useMemo, useState } from 'react';
+import {
+  useCallback,
+  useDeferredValue,
+  useEffect,
+  useMemo,
+  useState,
+} from 'react';
 import {
   buildFoodIndex,
   findFood,
   NO_FILTERS,
+  type FoodFilters,
   type FoodQuery,
   type FoodResults,
 } from '../../domain';
@@ -19,6 +26,7 @@ export interface FoodSearch {
   criteria: FoodCriteria;
   results: FoodResults;
   changeCriteria(changes: Partial<FoodCriteria>): void;
+  changeFilters(changes: Partial<FoodFilters>): void;
   /** Set while the list is sorted by distance from where the visitor no longer is. */
   sortAgain: (() => void) | undefined;
 }
@@ -31,15 +39,17 @@ export function useFoodSearch(): FoodSearch {
     filters: NO_FILTERS,
     sort: 'name',
   });
-  const isSortedByDistance = criteria.sort === 'nearest';
+  // A chip or sort shows its new state first, and the list follows.
+  const appliedCriteria = useDeferredValue(criteria);
+  const isSortedByDistance = appliedCriteria.sort === 'nearest';
 
   const position = useVisitorPosition();
-  const { sortOrigin, isStale, refreshOrigin } = useSortOrigin(criteria);
+  const { sortOrigin, isStale, refreshOrigin } = useSortOrigin(appliedCriteria);
   const origin = isSortedByDistance ? sortOrigin : position.origin;
   const foodIndex = useMemo(() => buildFoodIndex(index), [index]);
   const results = useMemo(
-    () => findFood(foodIndex, { ...criteria, origin }),
-    [foodIndex, criteria, origin],
+    () => findFood(foodIndex, { ...appliedCriteria, origin }),
+    [foodIndex, appliedCriteria, origin],
   );
 
   useEffect(() => {
@@ -48,8 +58,18 @@ export function useFoodSearch(): FoodSearch {
     }
   }, [isSortedByDistance, location]);
 
+  const changeFilters = useCallback(
+    (changes: Partial<FoodFilters>) =>
+      setCriteria(current => ({
+        ...current,
+        filters: { ...current.filters, ...changes },
+      })),
+    [],
+  );
+
   return {
     criteria,
+    changeFilters,
     results,
     changeCriteria: changes =>
       setCriteria(current => ({ ...current, ...changes })),

@@ -28,6 +28,11 @@ import { useWheelZoom } from './useWheelZoom';
 /** Android draws an Svg into a bitmap of its size, so the drawing extends only this far past the screen. */
 const OVERSCAN = 120;
 
+/** A browser then rasterizes the view once, at the scale at which it is mounted, and only moves it. */
+const OWN_LAYER_STYLE = Platform.select({
+  web: { willChange: 'transform' } as ViewStyle,
+});
+
 interface MapCanvasProps {
   scene: MapScene;
   size: Size;
@@ -149,11 +154,15 @@ export function MapCanvas({
 
 const styles = StyleSheet.create({
   viewport: { flex: 1, overflow: 'hidden' },
-  scene: { flex: 1, transformOrigin: 'left top', pointerEvents: 'none' },
+  scene: {
+    flex: 1,
+    transformOrigin: 'left top',
+    pointerEvents: 'none',
+    ...OWN_LAYER_STYLE,
+  },
   layer: {
     position: 'absolute',
     transformOrigin: 'left top',
-    // A browser then rasterizes the layer once, at the scale at which it is mounted.
-    ...Platform.select({ web: { willChange: 'transform' } as ViewStyle }),
+    ...OWN_LAYER_STYLE,
   },
 });
