@@ -4,7 +4,11 @@ import { findChromium } from './dev/findChromium';
 // The tests run on the production build: run `npm run build` first.
 export default defineConfig({
   testDir: 'apps',
-  testMatch: '**/e2e/**/*.spec.ts',
+  projects: [
+    { name: 'browser', testMatch: '**/e2e/*.spec.ts' },
+    { name: 'nginx', testMatch: '**/e2e/hosting/*.spec.ts' },
+    { name: 'screenshots', testMatch: '**/e2e/docs/*.spec.ts' },
+  ],
   fullyParallel: true,
   forbidOnly: true,
   workers: 2,

@@ -1,8 +1,6 @@
-import { CONTENT_SECURITY_POLICY } from '@boothwalk/config';
 import { EditConflictError } from '@boothwalk/shared/domain/draft';
 import compress from '@fastify/compress';
 import cookie from '@fastify/cookie';
-import helmet from '@fastify/helmet';
 import sensible from '@fastify/sensible';
 import swagger from '@fastify/swagger';
 import Fastify, {
@@ -21,6 +19,7 @@ import { registerContentRoutes } from './routes/content.routes';
 import { registerDraftRoutes } from './routes/draft.routes';
 import { registerReleaseRoutes } from './routes/release.routes';
 import type { AppContext, RoutePlugin } from './routes/route.types';
+import { registerSecurityHeaders } from './routes/securityHeaders';
 import { registerSessionRoutes, SESSION_COOKIE } from './routes/session.routes';
 import { registerSheetRoutes } from './routes/sheet.routes';
 
@@ -56,13 +55,6 @@ async function createBaseApp(
     .setValidatorCompiler(validatorCompiler)
     .setSerializerCompiler(serializerCompiler)
     .setErrorHandler(sendError);
-  await app.register(helmet, {
-    contentSecurityPolicy: {
-      useDefaults: false,
-      directives: { ...CONTENT_SECURITY_POLICY, 'frame-ancestors': ["'none'"] },
-    },
-    strictTransportSecurity: { includeSubDomains: false },
-  });
   await app.register(sensible);
   await app.register(swagger, {
     openapi: { openapi: '3.1.0', info: { title, version: '1' } },
@@ -100,6 +92,7 @@ const registerSignedInRoutes: RoutePlugin = async (
 };
 
 const registerDeskApi: RoutePlugin = async (app, { config, services }) => {
+  await registerSecurityHeaders(app);
   await app.register(cookie);
   await app.register(compress, {
     encodings: ['gzip'],

@@ -1,7 +1,6 @@
 import { build } from 'esbuild';
-import { dependencies } from './package.json';
 
-// The workspace's TypeScript is bundled. The server's published dependencies load from node_modules.
+// One file for each process starts in a fraction of the time and memory of hundreds of modules.
 await build({
   entryPoints: {
     server: 'server.ts',
@@ -9,13 +8,16 @@ await build({
   },
   outdir: 'dist',
   bundle: true,
+  minifyWhitespace: true,
+  minifySyntax: true,
+  lineLimit: 200,
+  legalComments: 'external',
   platform: 'node',
   format: 'esm',
   target: 'node20',
-  external: [
-    ...Object.keys(dependencies).filter(
-      name => !name.startsWith('@boothwalk/'),
-    ),
-    'yaml',
-  ],
+  external: ['bcrypt', 'libsql'],
+  // The bundled CommonJS packages require Node's built-in modules.
+  banner: {
+    js: "const require = process.getBuiltinModule('module').createRequire(import.meta.url);",
+  },
 });

@@ -50,8 +50,10 @@ export async function startServer(
   const publicApp = await createPublicApp(context);
   const deskApp = await createDeskApp(context);
   if (servesPages) {
-    await registerPageRoutes(publicApp, GUIDE_DIRECTORY);
-    await registerPageRoutes(deskApp, DESK_DIRECTORY);
+    await publicApp.register(registerPageRoutes, {
+      directory: GUIDE_DIRECTORY,
+    });
+    await deskApp.register(registerPageRoutes, { directory: DESK_DIRECTORY });
   }
 
   async function stopServer(): Promise<void> {

@@ -177,13 +177,11 @@ test('the poster’s QR code holds the guide’s address', async ({ page }) => {
 test('the export imports back with no changes', async ({ page }) => {
   await signIn(page, '/import');
   const buffer = await (await page.request.get('/api/export.xlsx')).body();
-  await page
-    .locator('input[type=file]')
-    .setInputFiles({
-      name: 'boothwalk.xlsx',
-      mimeType: 'application/octet-stream',
-      buffer,
-    });
+  await page.locator('input[type=file]').setInputFiles({
+    name: 'boothwalk.xlsx',
+    mimeType: 'application/octet-stream',
+    buffer,
+  });
   await expect(
     page.getByText('Nothing. The draft already says the same.'),
   ).toBeVisible();

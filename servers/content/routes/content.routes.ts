@@ -30,7 +30,11 @@ export const registerContentRoutes: RoutePlugin = async (
     { schema: manifestRoute },
     (request, reply) => {
       const release = delivery.getLatestRelease();
-      reply.headers({ 'cache-control': 'no-cache', etag: release.etag });
+      reply.headers({
+        'x-content-type-options': 'nosniff',
+        'cache-control': 'no-cache',
+        etag: release.etag,
+      });
       if (isNotModified(request, release)) {
         reply.code(304).send(undefined);
       } else {
@@ -55,6 +59,7 @@ export const registerContentRoutes: RoutePlugin = async (
         );
       }
       reply.headers({
+        'x-content-type-options': 'nosniff',
         'cache-control': 'public, max-age=31536000, immutable',
         etag: release.etag,
         vary: 'Accept-Encoding',

@@ -47,12 +47,10 @@ function listRoutes() {
         /^(.*)── (\S+)(?: \((.+)\))?$/.exec(line) ?? [];
       segments.splice((indent?.length - 1) / 4, Infinity, segment);
       return (
-        methods
-          ?.split(', ')
-          .map(method => ({
-            method,
-            url: segments.join('').replace(/:\w+/g, '1'),
-          })) ?? []
+        methods?.split(', ').map(method => ({
+          method,
+          url: segments.join('').replace(/:\w+/g, '1'),
+        })) ?? []
       );
     });
 }

@@ -2,19 +2,21 @@ import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 import { existsSync } from 'node:fs';
 import path from 'node:path';
+import { registerSecurityHeaders } from './securityHeaders';
 
 const FILE_OR_API_PATH = /^\/(api|assets|content)\/|\.\w+$/;
 
 /** Serves a built single-page app from `directory`, with its index.html for every page's path. */
 export async function registerPageRoutes(
   app: FastifyInstance,
-  directory: string,
+  { directory }: { directory: string },
 ): Promise<void> {
   if (!existsSync(path.join(directory, 'index.html'))) {
     throw new Error(
       `${directory} has no index.html. Run "npm run build" first.`,
     );
   }
+  await registerSecurityHeaders(app);
   await app.register(fastifyStatic, {
     root: directory,
     preCompressed: true,
