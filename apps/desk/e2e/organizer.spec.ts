@@ -108,7 +108,7 @@ test('a new organizer goes from an empty festival to an open guide, then undoes 
       guide.getByRole('heading', { name: 'Apple Days' }),
     ).toBeVisible();
     await expect(await findFoodRow(guide, 'Corn Dog')).toContainText(
-      'from $4Burgers & Dogs · 2 booths',
+      'from $4Grill · 2 booths',
     );
     await expect(await findFoodRow(guide, 'Hot Cider')).toContainText(
       'Booth 4 · North side',

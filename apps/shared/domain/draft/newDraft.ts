@@ -1,14 +1,15 @@
 import type { Draft } from './draft.schema';
 import { createIdFactory } from './ids';
 
+/** Search matches category names, so "Pizza & Pasta" would list ziti under "pizza". */
 export const DEFAULT_CATEGORY_NAMES = [
   'Sandwiches',
-  'Burgers & Dogs',
+  'Grill',
   'Barbecue',
   'Chicken',
   'Seafood',
-  'Tacos & Nachos',
-  'Pizza & Pasta',
+  'Mexican',
+  'Italian',
   'World Flavors',
   'Soups & Bowls',
   'Sides & Snacks',

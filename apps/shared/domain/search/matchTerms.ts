@@ -1,8 +1,8 @@
-import { stemWord } from '../text';
 import { isAbsenceTerm } from './dietary';
 import type { ItemSet, SearchIndex } from './searchIndex';
 import { matchSynonyms } from './synonyms';
 import {
+  filterByAdjacentWords,
   intersectSets,
   listTermsWithPrefix,
   listWordForms,
@@ -12,7 +12,7 @@ import {
   uniteSets,
 } from './termLookup';
 
-const MAX_PHRASE_WORDS = 3;
+const MAX_PHRASE_WORDS = 4;
 const MAX_JOINED_WORDS = 5;
 const MIN_FIRST_WORD_LENGTH = 2;
 const MIN_JOINED_LENGTH = 5;
@@ -44,21 +44,6 @@ function listSegmentations(
   return segmentations;
 }
 
-function hasAdjacentWords(
-  phrase: readonly string[],
-  words: readonly string[],
-): boolean {
-  return phrase.some((_term, start) =>
-    words.every((word, offset) => {
-      const term = phrase[start + offset] ?? '';
-      const isLast = offset === words.length - 1;
-      return isLast
-        ? term.startsWith(word) || stemWord(term) === stemWord(word)
-        : term === word;
-    }),
-  );
-}
-
 /** "corndog" finds what "corn dog" finds, provided that some item has those words side by side. */
 function matchJoinedWords(index: SearchIndex, term: string): ItemSet {
   if (term.length < MIN_JOINED_LENGTH || isAbsenceTerm(term)) {
@@ -81,15 +66,11 @@ function matchJoinedWords(index: SearchIndex, term: string): ItemSet {
       const matches = intersectSets(
         words.map(word => matchWordStart(index, word)),
       );
-      const adjacent = [...matches].filter(itemIndex =>
-        index.phrases[itemIndex]?.some(phrase =>
-          hasAdjacentWords(phrase, words),
-        ),
-      );
+      const adjacent = filterByAdjacentWords(index, matches, words);
       // "pancake" is a word of its own: it finds "Pan Cake", but not "Panko Crab Cake".
-      return adjacent.length > 0 && isFinished && !isMenuWord
+      return adjacent.size > 0 && isFinished && !isMenuWord
         ? matches
-        : new Set(adjacent);
+        : adjacent;
     }),
   );
 }

@@ -66,6 +66,7 @@ test.each([
   ['bbq', 'Barbecue'],
   ['donuts', 'Doughnut'],
   ['soda', 'Pop'],
+  ['walking taco', 'Taco in a Bag'],
 ])('"%s" and "%s" find each other', (first, second) => {
   expect(searchOneItem(first, second, 'drinks')).toEqual(DIRECT_MATCH);
   expect(searchOneItem(second, first, 'drinks')).toEqual(DIRECT_MATCH);
@@ -88,6 +89,7 @@ test.each([
   ['sushi', 'Slushie'],
   ['wine', 'Wings'],
   ['pancake', 'Panko Crab Cake'],
+  ['elephant ear', 'Fried Cookie Dough'],
   ['???', 'Corn Dog'],
   ['the', 'Fudge'],
 ])('"%s" does not find %s', (query, entry) => {
@@ -107,6 +109,7 @@ test.each([
   ['funel cake', 'Funnel Cake', 'funnel cake'],
   ['chikcen', 'Chicken', 'chicken'],
   ['kesadilla', 'Quesadilla', 'quesadilla'],
+  ['keenwah', 'Quinoa Salad', 'quinoa'],
   ['funelcake', 'Funnel Cake', 'funnel cake'],
   ['something sweet', 'Fudge: sweet', 'sweet'],
 ])('corrects "%s" for %s and says so', (query, entry, expected) => {

@@ -1,7 +1,7 @@
 import { groupBy } from '../collections';
 import { stemWord } from '../text';
 import { isAbsenceTerm } from './dietary';
-import { KNOWN_WORDS } from './lexicon.constants';
+import { KNOWN_WORDS, PRONUNCIATIONS } from './lexicon.constants';
 import type { SearchIndex } from './searchIndex';
 import {
   getSoundCost,
@@ -24,7 +24,7 @@ const CONSONANT_BITS = new Map(
 
 interface Candidate {
   words: string[];
-  /** The words run together. */
+  /** The words run together, or a loanword as it is said. */
   text: string;
   stem: string;
   consonants: number;
@@ -54,8 +54,7 @@ function countBits(bits: number): number {
 /** Menu words, pairs of neighboring words in names, synonyms and known words, grouped by consonants. */
 function buildCandidates(index: SearchIndex): Map<number, Candidate[]> {
   const candidates = new Map<string, Candidate>();
-  function addCandidate(words: string[]): void {
-    const text = words.join('');
+  function addCandidate(words: string[], text = words.join('')): void {
     if (!candidates.has(text) && !words.some(isAbsenceTerm)) {
       const useCount = index.itemsByTerm.get(text)?.length ?? 0;
       candidates.set(text, {
@@ -71,7 +70,10 @@ function buildCandidates(index: SearchIndex): Map<number, Candidate[]> {
   [...index.sortedTerms, ...KNOWN_WORDS, 'free'].forEach(word =>
     addCandidate([word]),
   );
-  SYNONYM_PHRASES.forEach(addCandidate);
+  SYNONYM_PHRASES.forEach(words => addCandidate(words));
+  PRONUNCIATIONS.forEach((respelling, word) =>
+    addCandidate([word], respelling),
+  );
   for (const [nameTerms = []] of index.phrases) {
     nameTerms
       .slice(1)

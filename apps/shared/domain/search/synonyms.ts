@@ -2,6 +2,7 @@ import { stemWord } from '../text';
 import type { ItemSet, SearchIndex } from './searchIndex';
 import { DRINK_SYNONYMS, FOOD_SYNONYMS } from './synonyms.constants';
 import {
+  filterByAdjacentWords,
   intersectSets,
   matchWholeWord,
   NO_ITEMS,
@@ -41,7 +42,11 @@ export function matchSynonyms(
     group.phrases.flatMap(words => [
       matchWholeWord(index, words.join('')),
       words.length > 1
-        ? intersectSets(words.map(word => matchWholeWord(index, word)))
+        ? filterByAdjacentWords(
+            index,
+            intersectSets(words.map(word => matchWholeWord(index, word))),
+            words,
+          )
         : NO_ITEMS,
     ]),
   );

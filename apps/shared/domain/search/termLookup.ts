@@ -80,3 +80,30 @@ export function matchWordStart(index: SearchIndex, term: string): ItemSet {
         ],
   );
 }
+
+function hasAdjacentWords(
+  phrase: readonly string[],
+  words: readonly string[],
+): boolean {
+  return phrase.some((_term, start) =>
+    words.every((word, offset) => {
+      const term = phrase[start + offset] ?? '';
+      const isLast = offset === words.length - 1;
+      return isLast
+        ? term.startsWith(word) || stemWord(term) === stemWord(word)
+        : term === word;
+    }),
+  );
+}
+
+export function filterByAdjacentWords(
+  index: SearchIndex,
+  items: ItemSet,
+  words: readonly string[],
+): ItemSet {
+  return new Set(
+    [...items].filter(itemIndex =>
+      index.phrases[itemIndex]?.some(phrase => hasAdjacentWords(phrase, words)),
+    ),
+  );
+}

@@ -7,15 +7,14 @@ export const CATEGORY_KEYWORDS: Record<
 > = {
   Sandwiches:
     'sandwich sammie sub hoagie wrap melt panini reuben philly cheesesteak tenderloin blt',
-  'Burgers & Dogs':
+  Grill:
     'burger cheeseburger hamburger slider dog corndog hotdog pup brat bratwurst sausage coney',
   Barbecue: 'bbq barbecue rib brisket pork chop turkey steak',
   Chicken: 'chicken wing tender nugget',
   Seafood:
     'fish catfish walleye salmon shrimp crab lobster oyster clam scallop calamari crawfish',
-  'Tacos & Nachos':
-    'taco nacho burrito quesadilla tamale enchilada fajita haystack',
-  'Pizza & Pasta':
+  Mexican: 'taco nacho burrito quesadilla tamale enchilada fajita haystack',
+  Italian:
     'pizza pasta spaghetti lasagna ravioli stromboli calzone mac macaroni',
   'World Flavors':
     'gyro falafel samosa curry kabob eggroll wonton pierogi empanada sushi noodle',

@@ -103,7 +103,7 @@ describe('spellings', () => {
       items.map(
         item => categories.find(({ id }) => id === item.categoryId).name,
       ),
-    ).toEqual(['Desserts', 'Tacos & Nachos', 'Drinks']);
+    ).toEqual(['Desserts', 'Mexican', 'Drinks']);
   });
 });
 
