@@ -117,13 +117,13 @@ test('a cancelled event is struck through and never "Now"', async ({
 test('an offering is sold out, and then back', async ({ page, guide }) => {
   await page.getByText('Mark food sold out').tap();
   await page.getByRole('searchbox').fill('burnt ends');
-  await page.getByRole('button', { name: /^Sold out: Burnt Ends/ }).tap();
+  await page.getByRole('button', { name: /^Mark sold out: Burnt Ends/ }).tap();
   await expectToast(page, 'sold out');
   await guide.goto('/');
   const row = await findFoodRow(guide, 'Burnt Ends');
   await expect(row).toContainText('Sold out');
 
-  await page.getByRole('button', { name: /^It is back/ }).tap();
+  await page.getByRole('button', { name: /^Mark available/ }).tap();
   await expectToast(page, 'is back');
   await foregroundGuide(guide);
   await expect(row).not.toContainText('Sold out');

@@ -47,6 +47,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
+    maxWidth: '100%',
     gap: SPACING.sm,
     paddingHorizontal: SPACING.gutter,
     paddingVertical: SPACING.sm,

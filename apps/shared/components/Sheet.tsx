@@ -169,7 +169,7 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.gutter,
     paddingRight: SPACING.xs,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: SPACING.sm },
   content: {
     gap: SPACING.md,
     paddingHorizontal: SPACING.gutter,

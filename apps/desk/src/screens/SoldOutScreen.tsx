@@ -19,7 +19,7 @@ export function SoldOutScreen(): ReactElement {
         noun={['offering']}
         emptyMessage="No menus are published yet."
         renderActions={({ id, soldOut }, { title, detail }) => {
-          const label = soldOut ? 'It is back' : 'Sold out';
+          const label = soldOut ? 'Mark available' : 'Mark sold out';
           return (
             <Button
               variant={soldOut ? 'soft' : 'danger'}

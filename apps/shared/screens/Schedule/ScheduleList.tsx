@@ -1,16 +1,15 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useMemo, useRef, useState, type ReactElement } from 'react';
-import { Platform, ScrollView, StyleSheet } from 'react-native';
-import { ScreenList, Segments, Separator } from '../../components';
-import { SCHEDULE_STRINGS } from '../../constants';
+import { PixelRatio, Platform } from 'react-native';
+import { ScreenList, Separator } from '../../components';
 import {
   findCurrentEvent,
-  formatDayNumber,
   type FestivalEvent,
   type ScheduleDay,
 } from '../../domain';
 import { useGuideNavigation, useServices } from '../../hooks';
 import { DAY_HEADING_HEIGHT, DayHeading } from './DayHeading';
+import { DayStrip } from './DayStrip';
 import { EventRow } from './EventRow';
 
 interface ScheduleListProps {
@@ -24,7 +23,9 @@ interface ScheduleRow {
 }
 
 const STICKY_HEADING_CONFIG = { useNativeDriver: Platform.OS !== 'web' };
-const BELOW_STICKY_HEADING = { viewOffset: -DAY_HEADING_HEIGHT };
+const BELOW_STICKY_HEADING = {
+  viewOffset: -DAY_HEADING_HEIGHT * PixelRatio.getFontScale(),
+};
 
 /** Opens at what is on now. */
 export function ScheduleList({ days }: ScheduleListProps): ReactElement {
@@ -65,22 +66,11 @@ export function ScheduleList({ days }: ScheduleListProps): ReactElement {
 
   return (
     <>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        style={styles.days}
-        contentContainerStyle={styles.daysContent}
-      >
-        <Segments
-          label={SCHEDULE_STRINGS.days}
-          options={days.map(({ dayNumber }) => ({
-            value: dayNumber,
-            label: formatDayNumber(dayNumber, 'EEE d'),
-          }))}
-          value={visibleDay}
-          onChange={scrollToDay}
-        />
-      </ScrollView>
+      <DayStrip
+        dayNumbers={days.map(day => day.dayNumber)}
+        selectedDay={visibleDay}
+        onSelect={scrollToDay}
+      />
       <ScreenList
         ref={listRef}
         testID="event-list"
@@ -106,8 +96,3 @@ export function ScheduleList({ days }: ScheduleListProps): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  days: { flexGrow: 0, flexShrink: 0 },
-  daysContent: { flexGrow: 1, flexDirection: 'column' },
-});
