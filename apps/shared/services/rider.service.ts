@@ -7,7 +7,7 @@ import {
 } from '../domain';
 import type { GuidePorts, KeyValueStorage } from '../types';
 
-export const RIDER_STORAGE_KEY = 'boothwalk.rider';
+const RIDER_STORAGE_KEY = 'boothwalk.rider';
 
 export interface RiderState {
   rider: RiderProfile | null;

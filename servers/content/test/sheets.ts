@@ -3,7 +3,7 @@ import { importSheets } from '../services/import';
 
 export const NOW_MS = Date.parse('2027-09-01T12:00:00Z');
 
-export const SITE_SHEETS = {
+const SITE_SHEETS = {
   festival:
     'Setting,Value\nName,Harvest Fair\nTime zone,America/Chicago\nWest end,"38, -87.603"\nEast end,"38, -87.597"',
   booths:

@@ -19,7 +19,7 @@ export const PLACE_KINDS = [
 
 export const FEATURE_KINDS = ['booth', 'ride', ...PLACE_KINDS] as const;
 
-export const PLAN_SHAPE_KINDS = [
+const PLAN_SHAPE_KINDS = [
   'block',
   'lawn',
   'midway',
@@ -31,7 +31,7 @@ export const PLAN_SHAPE_KINDS = [
   'crosswalk',
 ] as const;
 
-export const PLAN_LABEL_KINDS = ['crossStreet', 'area'] as const;
+const PLAN_LABEL_KINDS = ['crossStreet', 'area'] as const;
 
 const id = z.string().check(z.minLength(1));
 const name = z.string().check(z.minLength(1));
@@ -92,7 +92,7 @@ export const offeringSchema = z.object({
   soldOut: flag,
 });
 
-export const retiredOfferingSchema = z.object({
+const retiredOfferingSchema = z.object({
   id,
   itemName: name,
   boothNumber: z.optional(z.string()),
@@ -101,7 +101,7 @@ export const retiredOfferingSchema = z.object({
   replacedById: z.optional(id),
 });
 
-export const mapFeatureSchema = z.object({
+const mapFeatureSchema = z.object({
   id,
   kind: z.enum(FEATURE_KINDS),
   label: name,

@@ -1,6 +1,6 @@
 import type { HeightUnit, RiderHeight } from '../visitor';
 
-export const CENTIMETERS_PER_INCH = 2.54;
+const CENTIMETERS_PER_INCH = 2.54;
 
 const HEIGHT_RANGES = { in: { min: 20, max: 96 }, cm: { min: 51, max: 244 } };
 

@@ -43,10 +43,7 @@ function getHeaderKey(header: string): string {
   return getNameKey(header.slice(0, 100).replace(/\(.*\)/, ''));
 }
 
-export function matchColumns(
-  kind: SheetKind,
-  headers: readonly string[],
-): ColumnMap {
+function matchColumns(kind: SheetKind, headers: readonly string[]): ColumnMap {
   const freeKeys: (string | null)[] = headers.map(getHeaderKey);
   const columns: ColumnMap = {};
   for (const { field, keys } of FIELD_KEYS.get(kind) ?? []) {
