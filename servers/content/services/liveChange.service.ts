@@ -4,12 +4,30 @@ import {
   readLiveField,
   resolveLiveRequest,
   writeLiveField,
+  type Draft,
   type LiveChange,
+  type LiveField,
   type LiveRequest,
 } from '@boothwalk/shared/domain/draft';
 import type { ContentStore } from '../db/contentStore';
 import type { Release } from '../db/repositories/release.repository';
 import type { Clock, PublishService } from './publish.service';
+
+/** A move in time alone leaves the event on the stage that the draft gives it. */
+function keepDraftStage(
+  field: LiveField,
+  live: Draft,
+  draft: Draft,
+): LiveField {
+  const [liveStageId, draftStageId] = [live, draft].map(
+    ({ events }) => events.find(({ id }) => id === field.targetId)?.stageId,
+  );
+  return field.type === 'eventTime' &&
+    field.value.stageId === liveStageId &&
+    draftStageId
+    ? { ...field, value: { ...field.value, stageId: draftStageId } }
+    : field;
+}
 
 /** Changes from the desk's first page. Each builds on the live release, never on the draft. */
 export class LiveChangeService {
@@ -87,8 +105,9 @@ export class LiveChangeService {
     { field, summary }: LiveChange,
     author: string,
   ): PublishResult {
+    const draft = this.store.drafts.getDraft().content;
     this.store.drafts.saveDraft(
-      writeLiveField(this.store.drafts.getDraft().content, field),
+      writeLiveField(draft, keepDraftStage(field, live.content, draft)),
     );
     return this.publisher.insertSuccessor(live, {
       content: writeLiveField(live.content, field),

@@ -135,6 +135,40 @@ describe('live changes', () => {
     expect(getLiveBundle().events[0].endAt).toBe('2027-10-04T20:00:00Z');
   });
 
+  test('keep a later edit of the same field through a restore', () => {
+    moveFirstEvent();
+    editFirstRow('events', { endAt: '2027-10-04T20:00:00Z' });
+    publishDraft();
+    services.publisher.restoreRelease(1, 'pat');
+    expect(getLiveBundle().events[0]).toMatchObject({
+      ...NEW_SLOT,
+      endAt: '2027-10-04T20:00:00Z',
+    });
+  });
+
+  test('come back with a restore after next year was published by mistake', () => {
+    setTotal(services, 3_000_000);
+    services.drafts.resetDraft({
+      mode: 'nextYear',
+      revision: services.drafts.getDraft().revision,
+    });
+    publishDraft();
+    services.publisher.restoreRelease(1, 'pat');
+    expect(getLiveBundle().halfPot.totalCents).toBe(3_000_000);
+  });
+
+  test('leave an event on the stage that the draft gave it', () => {
+    const { id: stageId } = shipped.places.find(
+      ({ id, kind }) => kind === 'stage' && id !== shipped.events[0].stageId,
+    );
+    editFirstRow('events', { stageId });
+    moveFirstEvent();
+    expect(services.drafts.getDraft().content.events[0]).toMatchObject({
+      ...NEW_SLOT,
+      stageId,
+    });
+  });
+
   test('are refused when someone else got there first', () => {
     moveFirstEvent();
     expect(moveFirstEvent).toThrow(EditConflictError);

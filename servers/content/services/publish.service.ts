@@ -78,10 +78,8 @@ export class PublishService {
 
   /** Lays the live changes published after `startVersion` over imported `content`. */
   applyActiveChanges(content: Draft, startVersion = 0): Draft {
-    return this.listRecentChanges()
-      .filter(
-        change => change.status === 'active' && change.version > startVersion,
-      )
+    return this.listActiveChanges()
+      .filter(change => change.version > startVersion)
       .reduce(
         (result, change) => writeLiveField(result, change.field),
         content,
@@ -99,7 +97,7 @@ export class PublishService {
       const live = this.getLiveRelease();
       const startVersion = this.store.drafts.getStartVersion();
       // Live changes are written to the draft too, so a difference is a later, deliberate edit.
-      for (const change of this.listRecentChanges()) {
+      for (const change of this.listActiveChanges()) {
         const draftField = readLiveField(content, change.field);
         const liveField = readLiveField(live.content, change.field);
         const isEdited =
@@ -124,7 +122,7 @@ export class PublishService {
       const live = this.getLiveRelease();
       // What was tried out on the fictional festival does not carry over to a real one.
       if (live.content.festival.isFictional && !imported.festival.isFictional) {
-        this.listRecentChanges().forEach(change =>
+        this.listActiveChanges().forEach(change =>
           this.store.liveChanges.saveChange({
             ...change,
             status: 'superseded',
@@ -148,9 +146,20 @@ export class PublishService {
         throw new EditConflictError('That release is not in the history.');
       }
       const live = this.getLiveRelease();
-      const content = this.listRecentChanges()
-        .flatMap(change => readLiveField(live.content, change.field) ?? [])
-        .reduce(writeLiveField, this.applyActiveChanges(earlier.content));
+      const changes = this.listRecentChanges();
+      // A row that the live release has lost takes its last live change instead.
+      const lastValues = changes
+        .filter(
+          change => change.status !== 'undone' && change.version > version,
+        )
+        .map(change => change.field);
+      const currentValues = changes.flatMap(
+        change => readLiveField(live.content, change.field) ?? [],
+      );
+      const content = [...lastValues, ...currentValues].reduce(
+        writeLiveField,
+        earlier.content,
+      );
       const time = formatZoned(
         earlier.bundle.publishedAt,
         earlier.bundle.timeZone,
@@ -168,9 +177,11 @@ export class PublishService {
     const oldestTimestamp = formatTimestamp(
       this.clock.getTime() - LIVE_CHANGE_LIFETIME_MS,
     );
-    return this.store.liveChanges
-      .listChanges(oldestTimestamp)
-      .filter(change => change.status !== 'superseded');
+    return this.store.liveChanges.listChanges(oldestTimestamp);
+  }
+
+  private listActiveChanges(): StoredLiveChange[] {
+    return this.listRecentChanges().filter(({ status }) => status === 'active');
   }
 
   /** A draft without edits follows the new release. One with edits stays, and must be reviewed again. */

@@ -7,7 +7,6 @@ import {
   type SheetKind,
 } from '@boothwalk/shared/domain/deskApi';
 import {
-  createEmptyDraft,
   createIdFactory,
   hasErrors,
   removeDanglingReferences,
@@ -36,6 +35,10 @@ import { SheetError } from './sheet.types';
 import { readSheetFile, type SheetFile } from './sheetFiles';
 import { selectSheets, type FileSheets } from './sheetSelection';
 import type { SheetTable } from './sheetTable';
+import {
+  clearPartsWithoutSheet,
+  listAccidentalRemovals,
+} from './wholeFestival';
 
 const IMPORTERS: Record<
   SheetKind,
@@ -70,32 +73,6 @@ export interface ImportRequest {
 export interface ImportResult extends ImportFindings {
   /** Null when `problems` holds an error. */
   draft: Draft | null;
-}
-
-function clearPartsWithoutSheet(
-  draft: Draft,
-  tables: ReadonlyMap<SheetKind, SheetTable>,
-): Draft {
-  const empty = createEmptyDraft(draft.festival.timeZone);
-  function getSource(kind: SheetKind): Draft {
-    return tables.has(kind) ? draft : empty;
-  }
-  const { halfPot } = getSource('halfPot');
-  return {
-    ...empty,
-    // These three are only matched against, for their ids.
-    booths: tables.has('booths') || tables.has('menu') ? draft.booths : [],
-    items: draft.items,
-    categories: draft.categories,
-    crossStreets: getSource('layout').crossStreets,
-    areas: getSource('layout').areas,
-    places: getSource('places').places,
-    offerings: getSource('menu').offerings,
-    events: getSource('schedule').events,
-    rides: getSource('rides').rides,
-    notices: getSource('notices').notices,
-    halfPot: halfPot && { ...halfPot, salesWindows: undefined },
-  };
 }
 
 /** The one import path, for the desk and the command. It changes nothing outside its result. */
@@ -169,6 +146,9 @@ export async function importSheets(
   const problems = [
     ...findings.problems,
     ...tables.flatMap(table => table.listProblems()),
+    ...(request.isWholeFestival
+      ? listAccidentalRemovals(request.draft, draft, findings.sheets)
+      : []),
   ];
   return {
     ...findings,

@@ -38,9 +38,13 @@ const FIELD_KEYS = new Map(
   ]),
 );
 
-/** Ignores a unit in parentheses, as in "Price ($)". */
+/** Ignores a remark in parentheses, as in "Price ($)". After a height, only a unit: "Height (max)" is not "Height". */
 function getHeaderKey(header: string): string {
-  return getNameKey(header.slice(0, 100).replace(/\(.*\)/, ''));
+  const text = header.slice(0, 100);
+  const remark = /^[^(]*\b(height|min|max)/i.test(text)
+    ? /\((in\.?|(in )?inches|(in )?cm|["”])\)/i
+    : /\(.*\)/;
+  return getNameKey(text.replace(remark, ''));
 }
 
 function matchColumns(kind: SheetKind, headers: readonly string[]): ColumnMap {

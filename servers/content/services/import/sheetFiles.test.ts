@@ -167,3 +167,24 @@ test.each([
     ).toMatchObject([{ message: expect.stringMatching(expected) }]);
   },
 );
+
+test('keeps a Notes column out of a setting’s value', async () => {
+  const { draft } = await importTexts({
+    festival: 'Setting,Value,Notes\nName,Harvest Fair,as on the poster\nTime zone,UTC',
+  });
+  expect(draft.festival.name).toBe('Harvest Fair');
+});
+
+test.each([
+  ['has no rows', { menu: 'Booth,Item' }],
+  ['is not recognized', { eats: 'Where,What\n12,Tea' }],
+])(
+  'does not empty a whole festival’s menu because its sheet %s',
+  async (_description, sheets) => {
+    const { draft } = await importTexts({ menu: 'Booth,Item\n12,Tea' });
+    const result = await importTexts(sheets, { draft, isWholeFestival: true });
+    expect(listErrors(result)[0].message).toContain(
+      'would empty the festival’s Menu',
+    );
+  },
+);

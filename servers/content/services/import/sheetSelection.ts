@@ -4,7 +4,7 @@ import {
   type ImportOptions,
   type SheetKind,
 } from '@boothwalk/shared/domain/deskApi';
-import { listDietaryColumns } from './importers/menu/menuEntries';
+import { listDietaryColumns } from './importers/menu/rowTags';
 import type { RawSheet } from './sheet.types';
 import {
   detectSheetKind,
@@ -34,7 +34,13 @@ function reportUnusedColumns(table: SheetTable): void {
       ? [header || `number ${index + 1}`]
       : [],
   );
-  if (unusedHeaders.length > 0) {
+  const heightHeader = unusedHeaders.find(header => /height/i.test(header));
+  if (table.kind === 'rides' && heightHeader && !table.hasChosenColumns) {
+    table.reportProblem(
+      'error',
+      `The column “${heightHeader}” is not understood. Name it Min alone, Min with adult or Max, or remove it.`,
+    );
+  } else if (unusedHeaders.length > 0) {
     const noun =
       SHEETS[table.kind].layout === 'settings' ? 'settings' : 'columns';
     table.reportProblem(
@@ -103,13 +109,14 @@ function assignKinds(
   const kinds = new Map<RawSheet, SheetKind | null>();
   for (const { sheets, kind: fileKind } of files) {
     if (fileKind) {
-      const sheet =
-        sheets.find(tab => detectSheetKind(tab) === fileKind) ??
-        sheets.find(tab => hasRequiredColumns(fileKind, tab)) ??
-        sheets[0];
-      if (sheet) {
-        kinds.set(sheet, fileKind);
-      }
+      const namedTabs = sheets.filter(tab => detectSheetKind(tab) === fileKind);
+      const fittingTabs = sheets.filter(tab =>
+        hasRequiredColumns(fileKind, tab),
+      );
+      const tabs =
+        [namedTabs, fittingTabs].find(list => list.length > 0) ??
+        sheets.slice(0, 1);
+      tabs.forEach(tab => kinds.set(tab, fileKind));
       continue;
     }
     for (const sheet of sheets.filter(

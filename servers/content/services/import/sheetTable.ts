@@ -16,12 +16,36 @@ import {
 
 type Severity = ImportProblem['severity'];
 
+const TOTAL_LABEL = /^(sub ?|grand )?totals?:?$/i;
+
+function isSettingsHeader(row: RawRow): boolean {
+  return (
+    getNameKey(getSettingName(row)) === 'setting' ||
+    getNameKey(row.cells.filter(Boolean)[1] ?? '') === 'value'
+  );
+}
+
+/** An unquoted "38.1, -87.6" arrives as two cells, so a value runs up to the next column that has a heading. */
+function readSettingValues(rows: readonly RawRow[]): string[] {
+  const headings = rows.find(isSettingsHeader)?.cells ?? [];
+  const [, , valueEnd] = headings.flatMap((heading, index) =>
+    heading ? [index] : [],
+  );
+  return rows.map(row =>
+    isSettingsHeader(row)
+      ? ''
+      : row.cells.slice(0, valueEnd).filter(Boolean).slice(1).join(', '),
+  );
+}
+
 /** Reads a sheet's cells by field, and collects the problems found in them. */
 export class SheetTable<Field extends string = string> {
   readonly name: string;
   readonly kind: SheetKind;
   readonly headers: string[];
   readonly columns: ColumnMap;
+  /** True when the organizer mapped the columns. */
+  readonly hasChosenColumns: boolean;
   /** A settings sheet is transposed into one row. */
   readonly rows: RawRow[];
   private readonly settingRowNumbers: number[] = [];
@@ -35,16 +59,12 @@ export class SheetTable<Field extends string = string> {
     this.name = sheet.name;
     this.kind = kind;
     this.columns = chosenColumns ?? columns;
+    this.hasChosenColumns = chosenColumns !== undefined;
 
     if (SHEETS[kind].layout === 'settings') {
       this.headers = sheet.rows.map(getSettingName);
       this.settingRowNumbers = sheet.rows.map(row => row.rowNumber);
-      // An unquoted "38.1, -87.6" arrives as two cells.
-      const cells = sheet.rows.map(row =>
-        getNameKey(getSettingName(row)) === 'setting'
-          ? ''
-          : row.cells.filter(Boolean).slice(1).join(', '),
-      );
+      const cells = readSettingValues(sheet.rows);
       this.rows = cells.some(Boolean) ? [{ rowNumber: 0, cells }] : [];
     } else {
       const headers = sheet.rows[headerIndex]?.cells ?? [];
@@ -53,7 +73,8 @@ export class SheetTable<Field extends string = string> {
         .slice(headerIndex + 1)
         .filter(
           ({ cells }) =>
-            !headers.every((header, index) => header === cells[index]),
+            !headers.every((header, index) => header === cells[index]) &&
+            !TOTAL_LABEL.test(cells.find(Boolean) ?? ''),
         );
     }
   }

@@ -28,6 +28,19 @@ describe('prices', () => {
     ['$5, add cheese $1', 500],
     ['12 oz $4', 400],
     ['6 $8', 800],
+    ['6 wings $8', 800],
+    ['$5 for 3', 500],
+    ['1/2 lb $6', 600],
+    ['$5 lb', 500],
+    ['$8 (add cheese 50¢)', 800],
+    ['$6 + 50¢ cheese', 600],
+    ['$6 w/ cheese +.50', 600],
+    ['$8, add bacon 1.50', 800],
+    ['$5 ($1 deposit)', 500],
+    ['$8 (1.25 pound)', 800],
+    ['Large $5, extra large $7', 500],
+    ['2-4 dollars', 200],
+    ['Free - $3', 0],
     ['market price', null],
   ])(
     'reads %s as the least that one can pay, and keeps the wording',
@@ -36,12 +49,19 @@ describe('prices', () => {
     },
   );
 
-  test.each(['-5', '$-5', '5/9', '1.234', '€4.50', '3 tickets'])(
-    'refuses %s',
-    text => {
-      expect(() => parsePrice(text)).toThrow(/is not a price/);
-    },
-  );
+  test.each([
+    '-5',
+    '$-5',
+    '5/9',
+    '1.234',
+    '€4.50',
+    '3 tickets',
+    '3/5/$7',
+    'sm 3, lg $5',
+    '2/$5 or 3 each',
+  ])('refuses %s', text => {
+    expect(() => parsePrice(text)).toThrow(/is not a price/);
+  });
 });
 
 describe('heights', () => {
@@ -82,9 +102,25 @@ describe('whole menus', () => {
     ['Slider (patty, bacon), Tea', ['Slider (patty, bacon)', 'Tea']],
     ['Bacon, Egg & Cheese; Tea', ['Bacon, Egg & Cheese', 'Tea']],
     ['Pie (apple, Tea', ['Pie (apple', 'Tea']],
+    ['Pie, Gyro,\nSoda, Tea', ['Pie', 'Gyro', 'Soda', 'Tea']],
+    ['Bacon, Egg & Cheese\nTea', ['Bacon, Egg & Cheese', 'Tea']],
+    ['Tea $3 small, $5 large, Pie', ['Tea $3 small, $5 large', 'Pie']],
   ])('splits %s', (text, expected) =>
     expect(splitMenuCell(text)).toEqual(expected),
   );
+
+  test.each([
+    ['Pie 5.00', '5.00'],
+    ['Pie 50¢', '50¢'],
+    ['$2 Pie', '$2'],
+    ['Pie $4 each', '$4 each'],
+    ['Pie ($4)', '$4'],
+    ['Pie, $4', '$4'],
+    ['Pie 3 for $5', '3 for $5'],
+    ['Pie $3 slice, $15 whole', '$3 slice, $15 whole'],
+  ])('finds the price in %s', (text, priceText) => {
+    expect(parseListedDish(text)).toEqual({ name: 'Pie', note: '', priceText });
+  });
 
   test('separates a dish’s name, note and price', () => {
     expect(parseListedDish('and Brat (onions, kraut) - $6')).toEqual({

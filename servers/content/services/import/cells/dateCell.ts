@@ -6,6 +6,8 @@ const MONTHS =
     ' ',
   );
 const WEEKDAY = /\b(mon|tue|wed|thu|fri|sat|sun)[a-z]*/;
+/** A short year needs an apostrophe or one kind of separator, because "Oct 28-30" is three days. */
+const DATE_WITH_YEAR = /\d{4}|['’]\d\d|\w+([-/ ]|\. ?)\w+\1\d\d\b/;
 const EXCEL_EPOCH_DAY_NUMBER = -25_569;
 /** Swapping a date's day and month moves it by at least 27 days. */
 const MAX_FESTIVAL_SPAN_DAYS = 26;
@@ -68,11 +70,14 @@ function parseDate(
 ): number | null {
   const lowercase = text.toLowerCase();
   const weekday = WEEKDAY.exec(lowercase)?.[1];
-  const parts = lowercase
+  const dateText = lowercase
     .replace(WEEKDAY, '')
-    .replace(/(?<=\d)(st|nd|rd|th)\b|\bof\b/g, '')
-    .match(/[a-z]+|\d+/g);
-  const dayNumber = parseDateParts(parts ?? [], order, defaultYear);
+    .replace(/(?<=\d)(st|nd|rd|th)\b|\bof\b/g, '');
+  const parts = dateText.match(/[a-z]+|\d+/g) ?? [];
+  if (parts.length === 3 && !DATE_WITH_YEAR.test(dateText)) {
+    return null;
+  }
+  const dayNumber = parseDateParts(parts, order, defaultYear);
   if (
     dayNumber === null ||
     (weekday && formatDayNumber(dayNumber, 'EEE').toLowerCase() !== weekday)
@@ -167,7 +172,7 @@ export function createDateParser(
     );
     if (day === undefined) {
       throw new SheetError(
-        `“${text}” is not a date, or not on that weekday. Write it like Oct 4, 2027.`,
+        `“${text}” is not a date, or not on that weekday. Write one day, like Oct 4, 2027.`,
       );
     }
     if (otherDay !== undefined) {

@@ -3,21 +3,28 @@ import { SheetError } from '../sheet.types';
 import { NOT_APPLICABLE } from './simpleCells';
 
 const AMOUNT = String.raw`\.\d+|\d+(?:[.,]\d+)*`;
-const MARKED_AMOUNT = new RegExp(
-  String.raw`\$ ?(${AMOUNT})|(${AMOUNT}) ?(?:\$(?! ?[.\d])|dollars?)|(\d*[.,]\d\d)(?![\d¢]| ?(?:lb|oz|cent))|(\d+) ?(?:¢|c\b|cents?)`,
-  'gi',
-);
+const MONEY = String.raw`\$ ?(${AMOUNT})|(${AMOUNT}) ?(?:\$(?! ?[.\d])|dollars?)|(\d*[.,]\d\d)(?![\d¢]| ?cent)|(\d+) ?(?:¢|c\b|cents?)`;
+const MARKED_AMOUNT = new RegExp(MONEY, 'gi');
 const RANGE = new RegExp(
-  String.raw`^\$? ?(${AMOUNT}) ?(?:[-–—]|to) ?\$? ?(${AMOUNT})$`,
+  String.raw`^\$? ?(${AMOUNT}) ?(?:[-–—]|to) ?\$? ?(${AMOUNT}) ?(?:\$|dollars)?$`,
   'i',
 );
 const UNMARKED_PRICE = new RegExp(
   String.raw`^(?:\d+ for (${AMOUNT})|(${AMOUNT}) ?(?:each|ea\.?))$`,
   'i',
 );
+const MEASURE = new RegExp(
+  String.raw`(?<![$\d.,]|\$ )(?:\d/)?(?:${AMOUNT})[ -]?(?:(?:oz|ounce|lb|pound|inch|liter|gal)[a-z]*|["”])`,
+  'gi',
+);
 /** An extra cannot be bought alone, so its amount is not the least that one can pay. */
-const EXTRA_CLAUSE =
-  /(?:\badd\b|\+|\bextra (?=\D)|\brefills?\b|\bsave\b)[^$,;/)]*\$ ?[\d.]+|\$ ?[\d.]+ (?:extra|more|off|refills?)\b(?! ?large)/gi;
+const EXTRA_CLAUSE = new RegExp(
+  String.raw`(?:\+|\b(?:add|plus|extra(?! ?large)|refills?|toppings?|deposit|save)\b)[^\d$.,;/)]*(?:${MONEY}|\d+)|(?:${MONEY}) (?:extra|more|off|refills?|deposit|fee|(?:per )?toppings?)\b(?! ?large)`,
+  'gi',
+);
+/** A count beside an amount, which is written as "$": "3/$", "6 wings" or "$ for 3". */
+const QUANTITY =
+  /\$ ?(?:[-–/]|for|per) ?\d+|\d+ ?\/? ?(?=\$)|\d+[ -]?(?!(?:each|ea|or|and|sm|small|med|medium|lg|large)\b)(?=[a-z])/gi;
 
 export interface Price {
   priceCents: number | null;
@@ -25,12 +32,18 @@ export interface Price {
   note: string | null;
 }
 
+/** Empty when the text holds a number that could be either a price or a count. */
 function listAmounts(text: string): (number | null)[] {
-  const plainAmounts = RANGE.exec(text) ?? UNMARKED_PRICE.exec(text);
+  const plainAmounts =
+    RANGE.exec(text.replace(/^free/i, '0')) ?? UNMARKED_PRICE.exec(text);
   if (plainAmounts) {
     return plainAmounts.slice(1).filter(Boolean).map(parseDollars);
   }
-  return [...text.replace(EXTRA_CLAUSE, '').matchAll(MARKED_AMOUNT)].map(
+  const offerText = text.replace(MEASURE, '').replace(EXTRA_CLAUSE, '');
+  if (/\d/.test(offerText.replace(MARKED_AMOUNT, '$').replace(QUANTITY, ''))) {
+    return [];
+  }
+  return [...offerText.matchAll(MARKED_AMOUNT)].map(
     ([, prefixed, suffixed, decimal, cents]) =>
       cents === undefined
         ? parseDollars(prefixed ?? suffixed ?? decimal ?? '')

@@ -4,13 +4,17 @@ import { SheetError } from '../sheet.types';
 /** What people write in a cell that does not apply. */
 export const NOT_APPLICABLE = /^([-–—]+|n\/?a|none|null|\\n)$/i;
 export const YES =
-  /^(y|yes|true|x|1|✓|✔|cash( only)?|sold out|cancell?ed|accessible)$/i;
+  /^(y|yes|true|x|1|[✓✔✅☑]\uFE0F?|cash( only)?|sold out|cancell?ed|accessible)$/i;
+
+export function isNo(text: string): boolean {
+  return /^(n|no|false|0)$/i.test(text) || NOT_APPLICABLE.test(text);
+}
 
 export function parseYesNo(text: string): boolean {
   if (YES.test(text)) {
     return true;
   }
-  if (/^(n|no|false|0)$/i.test(text) || NOT_APPLICABLE.test(text)) {
+  if (isNo(text)) {
     return false;
   }
   throw new SheetError(`“${text}” is not yes or no.`);

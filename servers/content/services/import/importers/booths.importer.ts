@@ -1,13 +1,13 @@
+import { getNameKey, normalizeBoothNumber } from '@boothwalk/shared/domain';
 import {
-  getEditDistance,
-  getNameKey,
-  normalizeBoothNumber,
-  splitWords,
-} from '@boothwalk/shared/domain';
-import type { Draft, DraftRow } from '@boothwalk/shared/domain/draft';
+  formatNameList,
+  type Draft,
+  type DraftRow,
+} from '@boothwalk/shared/domain/draft';
 import { parseChoice, parseDecimal, parseYesNo } from '../cells/simpleCells';
 import type { ImportContext } from '../importContext';
 import { matchRows, type MatchRule } from '../matchRows';
+import { isRewordedName } from '../nameSimilarity';
 import type { RawRow } from '../sheet.types';
 import type { TableOf } from '../sheetTable';
 import { readCoordinates } from './positionReader';
@@ -16,24 +16,8 @@ const SIDE_NAMES = {
   north: ['North', 'n', 'north side'],
   south: ['South', 's', 'south side'],
 };
-const MAX_SPELLING_EDITS = 2;
 
 type ListedBooth = Omit<DraftRow<'booths'>, 'id'>;
-
-/** "Troop 12" and "Troop 14" are different organizations, however alike they are spelled. */
-function isCorrectedSpelling(left: string, right: string): boolean {
-  const [leftLabels, rightLabels] = [left, right].map(name =>
-    splitWords(name)
-      .filter(word => /\d|^.$/.test(word))
-      .join(),
-  );
-  const distance = getEditDistance(
-    getNameKey(left),
-    getNameKey(right),
-    MAX_SPELLING_EDITS,
-  );
-  return leftLabels === rightLabels && distance <= MAX_SPELLING_EDITS;
-}
 
 const MATCH_RULES: MatchRule<ListedBooth>[] = [
   { getKey: booth => `${booth.number} ${getNameKey(booth.orgName)}` },
@@ -41,7 +25,7 @@ const MATCH_RULES: MatchRule<ListedBooth>[] = [
   {
     getKey: booth => booth.number,
     isMatch: (booth, previous) =>
-      isCorrectedSpelling(booth.orgName, previous.orgName),
+      isRewordedName(booth.orgName, previous.orgName),
   },
 ];
 
@@ -109,20 +93,46 @@ function identifyBooths(
   });
 }
 
+function reportReplacedBooths(
+  table: TableOf<'booths'>,
+  booths: Draft['booths'],
+  draft: Draft,
+): void {
+  const keptIds = new Set(booths.map(booth => booth.id));
+  const sellerIds = new Set(draft.offerings.map(offering => offering.boothId));
+  const namesByNumber = new Map(
+    booths.map(booth => [booth.number, booth.orgName]),
+  );
+  const replacements = draft.booths
+    .filter(
+      ({ id, number }) =>
+        !keptIds.has(id) && sellerIds.has(id) && namesByNumber.has(number),
+    )
+    .map(
+      ({ number, orgName }) =>
+        `${number} (“${orgName}” to “${namesByNumber.get(number)}”)`,
+    );
+  if (replacements.length > 0) {
+    table.reportProblem(
+      'warning',
+      `These booths change organization, so their earlier menus and visitors’ stars go: ${formatNameList(replacements)}. If only a name changed, rename the booth in the desk first.`,
+    );
+  }
+}
+
 export function importBooths(
   table: TableOf<'booths'>,
   draft: Draft,
   context: ImportContext,
 ): Draft {
-  return {
-    ...draft,
-    booths: identifyBooths(
-      table,
-      readBooths(table, table.rows),
-      draft,
-      context,
-    ),
-  };
+  const booths = identifyBooths(
+    table,
+    readBooths(table, table.rows),
+    draft,
+    context,
+  );
+  reportReplacedBooths(table, booths, draft);
+  return { ...draft, booths };
 }
 
 /** Adds the booths that a menu names with their organization. With `keepsOtherBooths`, the rest stay unless it takes their number. */

@@ -36,3 +36,35 @@ test('warns about a ride with no height at all', async () => {
     (await importTexts({ rides: 'Name,Height\nWheel,' })).problems,
   ).toMatchObject([{ severity: 'warning', row: 2 }]);
 });
+
+test.each([
+  ['Height,With adult', '52,n/a', [null, 52, null]],
+  ['Height,With adult', '48,42', [42, 48, null]],
+  ['Height,Max', '48,76', [null, 48, 76]],
+  ['Height (max)', '48', [null, null, 48]],
+  ['Height (inches)', '48', [null, 48, null]],
+  ['Min height (with adult),Min height (alone)', '36,48', [36, 48, null]],
+  ['Height,Min alone', 'ask the operator,48', [null, 48, null]],
+])(
+  'reads the columns %s with %s',
+  async (headers, cells, [minWithAdultIn, minAloneIn, maxIn]) => {
+    const { draft } = await importTexts({
+      rides: `Name,${headers}\nWheel,${cells}`,
+    });
+    expect(draft.rides).toMatchObject([{ minWithAdultIn, minAloneIn, maxIn }]);
+  },
+);
+
+test.each([
+  ['Height,Min alone', '36,48', /disagrees/],
+  ['Height,Max', 'ask the operator,76', /not fully understood/],
+  ['Height,Height (driver)', '42,48', /“Height \(driver\)” is not understood/],
+])(
+  'does not guess from the columns %s with %s',
+  async (headers, cells, expected) => {
+    const result = await importTexts({
+      rides: `Name,${headers}\nWheel,${cells}`,
+    });
+    expect(listErrors(result)[0].message).toMatch(expected);
+  },
+);

@@ -63,26 +63,17 @@ function readLimit(
   });
 }
 
-function readLimits(
+/** The organizer's answer about a wording that is not understood. Without one, it is asked for. */
+function askForLimits(
   table: RidesTable,
   row: RawRow,
   context: ImportContext,
 ): HeightLimits {
-  if (LIMIT_FIELDS.some(field => table.getText(row, field) !== '')) {
-    return {
-      minAloneIn: readLimit(table, row, 'minAlone'),
-      minWithAdultIn: readLimit(table, row, 'minWithAdult'),
-      maxIn: readLimit(table, row, 'max'),
-    };
-  }
-
   const rideName = table.getName(row, 'name');
   const wording = table.getName(row, 'height');
   const questionId = JSON.stringify([rideName, wording]);
-  const limits =
-    parseHeightRule(wording, getColumnUnit(table.getHeader('height'))) ??
-    context.options.heights?.[questionId];
-  if (!limits) {
+  const answer = context.options.heights?.[questionId];
+  if (!answer) {
     context.findings.heightQuestions.push({
       id: questionId,
       rideName,
@@ -91,7 +82,43 @@ function readLimits(
     const message = `The height rule of ${rideName}, “${wording}”, is not fully understood. Fill in its Min alone, Min with adult and Max.`;
     table.reportProblem('error', message, row, 'height');
   }
-  return limits ?? NO_HEIGHT_LIMITS;
+  return answer ?? NO_HEIGHT_LIMITS;
+}
+
+/** Combines the Height column with the limit columns. A filled Min alone overrides a wording that is not understood. */
+function readLimits(
+  table: RidesTable,
+  row: RawRow,
+  context: ImportContext,
+): HeightLimits {
+  const limits: HeightLimits = {
+    minAloneIn: readLimit(table, row, 'minAlone'),
+    minWithAdultIn: readLimit(table, row, 'minWithAdult'),
+    maxIn: readLimit(table, row, 'max'),
+  };
+  const wording = table.getName(row, 'height');
+  const rule = parseHeightRule(
+    wording,
+    getColumnUnit(table.getHeader('height')),
+  );
+  if (!rule) {
+    return table.getText(row, 'minAlone') === ''
+      ? askForLimits(table, row, context)
+      : limits;
+  }
+
+  for (const key of ['minAloneIn', 'minWithAdultIn', 'maxIn'] as const) {
+    limits[key] ??= rule[key];
+    if (rule[key] !== null && rule[key] !== limits[key]) {
+      table.reportProblem(
+        'error',
+        `“${wording}” disagrees with the row’s other heights.`,
+        row,
+        'height',
+      );
+    }
+  }
+  return limits;
 }
 
 export function importRides(

@@ -3,7 +3,6 @@ import {
   formatTimestamp,
   getDayNumber,
   getDistanceMeters,
-  getEditDistance,
   getNameKey,
   HOUR_MS,
   MINUTE_MS,
@@ -19,6 +18,7 @@ import {
 import { parseYesNo } from '../cells/simpleCells';
 import type { ImportContext } from '../importContext';
 import { matchRows, type MatchRule } from '../matchRows';
+import { isRewordedName } from '../nameSimilarity';
 import type { RawRow } from '../sheet.types';
 import type { TableOf } from '../sheetTable';
 import { readCoordinates } from './positionReader';
@@ -26,7 +26,7 @@ import { createTimeReader } from './timeReader';
 
 const MAX_MOVE_MS = 30 * DAY_MS;
 const SUSPICIOUS_LENGTH_MS = 18 * HOUR_MS;
-const MAX_TITLE_EDITS = 2;
+const SUSPICIOUS_DISTANCE_MS = 180 * DAY_MS;
 
 type ListedEvent = Omit<DraftRow<'events'>, 'id'>;
 
@@ -57,14 +57,26 @@ function createMatchRules(timeZone: string): MatchRule<ListedEvent>[] {
     },
     {
       getKey: event => String(getFirstStart(event)),
-      isMatch: (event, previous) =>
-        getEditDistance(
-          getNameKey(event.title),
-          getNameKey(previous.title),
-          MAX_TITLE_EDITS,
-        ) <= MAX_TITLE_EDITS,
+      isMatch: (event, previous) => isRewordedName(event.title, previous.title),
     },
   ];
+}
+
+function reportStrayDates(
+  table: TableOf<'schedule'>,
+  startsByRow: ReadonlyMap<RawRow, number>,
+): void {
+  const medianMs =
+    Float64Array.from(startsByRow.values()).sort()[startsByRow.size >> 1] ?? 0;
+  for (const [row, startMs] of startsByRow) {
+    if (Math.abs(startMs - medianMs) > SUSPICIOUS_DISTANCE_MS) {
+      table.reportProblem(
+        'warning',
+        'This event is months away from the others. Check its year.',
+        row,
+      );
+    }
+  }
 }
 
 export function importSchedule(
@@ -123,6 +135,7 @@ export function importSchedule(
     return id;
   }
 
+  const startsByRow = new Map<RawRow, number>();
   const listed = table.rows.flatMap((row): ListedEvent[] => {
     const details = {
       title: table.getRequiredName(row, 'title'),
@@ -136,6 +149,7 @@ export function importSchedule(
       return [];
     }
     const startMs = Date.parse(range.startAt);
+    startsByRow.set(row, startMs);
     if (range.endAt === null) {
       table.reportProblem(
         'warning',
@@ -155,6 +169,8 @@ export function importSchedule(
       range.endAt ?? formatTimestamp(startMs + defaultEventMinutes * MINUTE_MS);
     return [{ ...details, startAt: range.startAt, endAt }];
   });
+
+  reportStrayDates(table, startsByRow);
 
   const addedStageNames = places
     .slice(draft.places.length)

@@ -18,7 +18,10 @@ import { SheetError, type RawRow } from '../sheet.types';
 import type { SheetTable } from '../sheetTable';
 
 const HOURS_PER_HALF_DAY = 12;
-const TWENTY_FOUR_HOUR_TIME = /^(0\d|1[3-9]|2\d)[:.h]?\d\d/;
+const AFTERNOON_TIME = /^(1[3-9]|2\d)[:.h]?\d\d/;
+const PADDED_TIME = /^0\d[:.h]?\d\d/;
+const UNPADDED_TIME = /^\d(\D|\d\d$|$)/;
+const NIGHT_END_HOUR = 5;
 
 export interface TimeRange {
   startAt: string;
@@ -60,6 +63,20 @@ function listHalfDayReadings(time: TimeOfDay): TimeOfDay[] {
   }));
 }
 
+/** Returns a test for whether the sheet's other times show that a time without AM or PM is on the 24-hour clock. */
+function create24HourTest(
+  timeTexts: readonly string[],
+): (timeText: string) => boolean {
+  const [hasMeridiem, hasAfternoon, hasPadding] = [
+    /\d ?[ap]/i,
+    AFTERNOON_TIME,
+    PADDED_TIME,
+  ].map(pattern => timeTexts.some(text => pattern.test(text)));
+  return timeText =>
+    !hasMeridiem &&
+    !!(hasAfternoon || (hasPadding && !UNPADDED_TIME.test(timeText)));
+}
+
 /** Reads the times in `fields` of one sheet, in the festival's zone. */
 export function createTimeReader(
   table: SheetTable,
@@ -85,9 +102,7 @@ export function createTimeReader(
     knownDays,
     currentYear,
   );
-  const isSheet24Hour =
-    cells.some(({ timeText }) => TWENTY_FOUR_HOUR_TIME.test(timeText)) &&
-    !cells.some(({ timeText }) => /\d ?[ap]/i.test(timeText));
+  const is24Hour = create24HourTest(cells.map(cell => cell.timeText));
   if (assumedYear !== null) {
     table.reportProblem(
       'warning',
@@ -106,7 +121,11 @@ export function createTimeReader(
     if (day === null) {
       throw new SheetError('This time has no date.');
     }
-    if (time.notation === 'unmarked' && !isSheet24Hour && !/\dT\d/.test(text)) {
+    if (
+      time.notation === 'unmarked' &&
+      !is24Hour(timeText) &&
+      !/\dT\d/.test(text)
+    ) {
       const reading = fitsRange && listHalfDayReadings(time).find(fitsRange);
       if (!reading) {
         throw new SheetError(
@@ -130,6 +149,20 @@ export function createTimeReader(
 
   // A date that is written only on the first of its rows applies to the rows below.
   let currentDay: number | null = null;
+  let previousStartAt = '';
+
+  /** "Midnight", and an undated time in the night after an evening's row, fall on the next calendar day. */
+  function getStartDay(row: RawRow, startText: string): number | null {
+    if (currentDay === null) {
+      return null;
+    }
+    const continuesEvening =
+      table.getText(row, 'date') === '' &&
+      (peekMarkedTime(startText)?.hour ?? NIGHT_END_HOUR) < NIGHT_END_HOUR &&
+      previousStartAt >
+        toTimestamp(currentDay, parseTimeOfDay('noon'), timeZone);
+    return currentDay + Number(continuesEvening || /midnight/i.test(startText));
+  }
 
   function readDay(row: RawRow, field: string): number | null {
     return table.parseCell(row, field, text =>
@@ -156,22 +189,28 @@ export function createTimeReader(
     const startAt = table.parseCell(row, 'start', () =>
       parseTimestamp(
         startText,
-        currentDay,
+        getStartDay(row, startText),
         time =>
           !!markedEnd && getHoursBetween(time, markedEnd) < HOURS_PER_HALF_DAY,
       ),
     );
+    previousStartAt = startAt ?? '';
     if (startAt === null || endText === '') {
       return startAt === null ? null : { startAt, endAt: null };
     }
 
     const startDay = getDayNumber(startAt, timeZone);
     const endDay = readDay(row, 'endDate');
+    // After "7:30 PM", the zero in "09:00" does not mean the morning.
+    const endTimeText =
+      markedStart?.notation === '12-hour'
+        ? endText.replace(/^0(?=[1-9]:\d\d$)/, '')
+        : endText;
     return table.parseCell(row, endField, () => {
       const endAt = (endDay === null ? [startDay, startDay + 1] : [endDay])
         .map(day =>
           parseTimestamp(
-            endText,
+            endTimeText,
             day,
             time =>
               !!markedStart &&

@@ -67,6 +67,30 @@ test('refuses one number for two organizations', async () => {
   );
 });
 
+test('does not sell heading and total rows', async () => {
+  const draft = await importMenu(
+    'Booth,Item,Price\n12,Pie,4\n,BLT,\n,DRINKS,\n,Tea,2\n,Total,6',
+  );
+  expect(listOfferings(draft)).toEqual(['12 Pie 400', '12 BLT', '12 Tea 200']);
+});
+
+test.each(['GF', '✅', 'gluten-free'])(
+  'reads %s under Gluten free as yes',
+  async mark => {
+    const draft = await importMenu(`Booth,Item,Gluten free\n12,Pie,${mark}`);
+    expect(draft.items[0].tags).toEqual(['gluten-free']);
+  },
+);
+
+test('warns when a booth’s new organization drops its menu', async () => {
+  const draft = await importMenu('Booth,Item\n12,Tea');
+  const { problems } = await importTexts(
+    { booths: 'Booth,Organization\n12,Choir' },
+    { draft },
+  );
+  expect(problems[0].message).toContain('12 (“Rotary Club” to “Choir”)');
+});
+
 describe('spellings', () => {
   const MISSPELLED_MENU =
     'Booth,Item\n12,Funnel Cake\n13,Funnel Cake\n112C,Funel Cake';
@@ -169,6 +193,7 @@ describe('ids', () => {
   test.each([
     ['a renumbered booth', '40,Rotary Club', menu.replaceAll('\n12,', '\n40,')],
     ['a corrected organization', '12,Rotery Club', menu],
+    ['a reworded organization', '12,Riverside Rtry. Club', menu],
   ])('survive %s', async (_description, boothRow, newMenu) => {
     const draft = await importMenu(menu);
     const booths = `Booth,Organization\n${boothRow}\n13,Band Boosters\n112C,Garden Society`;

@@ -11,12 +11,9 @@ import {
   createCategoryResolver,
   type CategoryResolver,
 } from './categoryResolver';
-import {
-  listDietaryColumns,
-  readMenuEntries,
-  type MenuEntry,
-} from './menuEntries';
+import { readMenuEntries, type MenuEntry } from './menuEntries';
 import { applyNameVariants } from './nameVariants';
+import { listDietaryColumns } from './rowTags';
 
 type MenuTable = TableOf<'menu'>;
 type DraftItem = DraftRow<'items'>;

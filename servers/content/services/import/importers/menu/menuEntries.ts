@@ -13,11 +13,14 @@ import {
   type ListedDish,
 } from '../../cells/menuCell';
 import { parsePrice } from '../../cells/priceCell';
-import { NOT_APPLICABLE, parseYesNo, YES } from '../../cells/simpleCells';
+import { NOT_APPLICABLE, parseYesNo } from '../../cells/simpleCells';
 import type { RawRow } from '../../sheet.types';
 import type { TableOf } from '../../sheetTable';
+import { listDietaryColumns, readRowTags } from './rowTags';
 
 const MAX_NAME_LENGTH = 300;
+/** Longer than "BLT" and "PB&J". */
+const CAPITALS = /^[A-Z][A-Z &]{4,}$/;
 
 type MenuTable = TableOf<'menu'>;
 type DraftBooth = DraftRow<'booths'>;
@@ -34,21 +37,6 @@ export interface MenuEntry {
   /** Null when the row says nothing about tags. */
   tags: string[] | null;
   soldOut: boolean;
-}
-
-/** Columns such as "Vegetarian" and "gluten_free", whose yes becomes a tag. */
-export function listDietaryColumns(
-  table: Pick<MenuTable, 'headers'>,
-): { tag: string; columnIndex: number }[] {
-  return table.headers
-    .map((header, columnIndex) => ({
-      tag: header
-        .toLowerCase()
-        .replace(/[\s_]+/g, '-')
-        .replace('?', ''),
-      columnIndex,
-    }))
-    .filter(({ tag }) => isDietaryPhrase(tag));
 }
 
 /** True for an "Item" column that has one unpriced row for each booth, most of them lists. */
@@ -111,7 +99,7 @@ function createBoothReader(
         field,
       );
     } else if (booths.length === 0) {
-      const message = `There is no booth “${boothText}”. Correct it, or add it to the booths with a number and an organization.`;
+      const message = `There is no booth “${boothText}”. Correct it, add it to the booths, or check which columns hold the booth and its organization.`;
       table.reportProblem(severity, message, row, field);
     }
     const orgName = table.getName(row, 'organization');
@@ -125,6 +113,29 @@ function createBoothReader(
     }
     return booths.length === 1 ? booths[0] : undefined;
   };
+}
+
+/** A heading is alone on its row. It ends in a colon, or is in capitals where the dishes are not. */
+function listRowsWithoutHeadings(table: MenuTable): RawRow[] {
+  const capitalizedCount = table.rows.filter(row =>
+    CAPITALS.test(table.getName(row, 'item')),
+  ).length;
+  return table.rows.filter(row => {
+    const name = table.getName(row, 'item');
+    const isHeading =
+      row.cells.filter(Boolean).length === 1 &&
+      (name.endsWith(':') ||
+        (CAPITALS.test(name) && capitalizedCount < table.rows.length / 2));
+    if (isHeading) {
+      table.reportProblem(
+        'warning',
+        `“${name}” was read as a heading, not an item.`,
+        row,
+        'item',
+      );
+    }
+    return !isHeading;
+  });
 }
 
 function readDishes(
@@ -156,32 +167,12 @@ export function readMenuEntries(table: MenuTable, draft: Draft): MenuEntry[] {
     );
   }
 
-  function readRowTags(row: RawRow, dishCount: number): string[] {
-    const flags = dietaryColumns.filter(({ columnIndex }) =>
-      YES.test(row.cells[columnIndex] ?? ''),
-    );
-    const tags = [
-      ...splitTagCell(table.getText(row, 'tags')),
-      ...flags.map(({ tag }) => tag),
-    ];
-    if (dishCount > 1 && tags.length > 0) {
-      table.reportProblem(
-        'warning',
-        'Tags were not used, because the row does not say which item each is for.',
-        row,
-        'tags',
-      );
-      return [];
-    }
-    return tags;
-  }
-
   const entries: MenuEntry[] = [];
-  for (const row of table.rows) {
+  for (const row of listRowsWithoutHeadings(table)) {
     const dishes = readDishes(table, row, isItemColumnList);
     const booth = readBooth(row, dishes.length > 0);
     const rowPrice = table.parseCell(row, 'price', parsePrice);
-    const rowTags = readRowTags(row, dishes.length);
+    const rowTags = readRowTags(table, row, dietaryColumns, dishes.length);
     const soldOut = table.parseCell(row, 'soldOut', parseYesNo) ?? false;
     if (dishes.length === 0 && rowPrice) {
       table.reportProblem(
