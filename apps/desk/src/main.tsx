@@ -2,7 +2,7 @@ import { SystemThemeProvider } from '@boothwalk/shared/festivalPlan';
 import { config } from '@fortawesome/fontawesome-svg-core';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { createRoot } from 'react-dom/client';
-import { BrowserRouter } from 'react-router';
+import { createBrowserRouter, RouterProvider } from 'react-router';
 import { App } from './App';
 import { FeedbackProvider } from './components';
 import { queryClient } from './services/queries';
@@ -11,6 +11,8 @@ import './styles/index.css';
 // The security policy forbids injected styles, so index.css imports Font Awesome's.
 config.autoAddCss = false;
 
+const router = createBrowserRouter([{ path: '*', element: <App /> }]);
+
 const container = document.getElementById('root');
 if (container === null) {
   throw new Error('The page has no element with id "root"');
@@ -18,11 +20,9 @@ if (container === null) {
 createRoot(container).render(
   <QueryClientProvider client={queryClient}>
     <SystemThemeProvider>
-      <BrowserRouter>
-        <FeedbackProvider>
-          <App />
-        </FeedbackProvider>
-      </BrowserRouter>
+      <FeedbackProvider>
+        <RouterProvider router={router} />
+      </FeedbackProvider>
     </SystemThemeProvider>
   </QueryClientProvider>,
 );

@@ -1,4 +1,5 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useBeforeUnload, useBlocker } from 'react-router';
 import { Dialog } from '../components';
 import { useFeedback } from '../hooks';
 import { Form, type FormProps } from './Form';
@@ -25,6 +26,19 @@ export function FormDialog<Values extends object>({
 }: FormDialogProps<Values>): ReactElement {
   const { askConfirmation } = useFeedback();
   const [isDirty, setIsDirty] = useState(false);
+
+  const blocker = useBlocker(
+    ({ historyAction }) => isDirty && historyAction === 'POP',
+  );
+
+  useBeforeUnload(event => isDirty && event.preventDefault());
+  useEffect(() => {
+    if (blocker.state === 'blocked') {
+      void askConfirmation(DISCARD_QUESTION).then(isConfirmed =>
+        isConfirmed ? blocker.proceed() : blocker.reset(),
+      );
+    }
+  }, [blocker, askConfirmation]);
 
   async function requestClose(): Promise<void> {
     if (!isDirty || (await askConfirmation(DISCARD_QUESTION))) {

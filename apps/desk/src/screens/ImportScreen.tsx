@@ -132,7 +132,13 @@ export function ImportScreen(): ReactElement {
           </div>
         </Card>
       )}
-      {!job && <DownloadsCard />}
+      {job ? (
+        <div className="actions">
+          <Button onClick={clearPreview}>Cancel this import</Button>
+        </div>
+      ) : (
+        <DownloadsCard />
+      )}
     </Page>
   );
 }

@@ -6,7 +6,7 @@ import {
   type ImportProgress,
 } from '@boothwalk/shared/domain/deskApi';
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { sendRequest } from '../../services/api.service';
 
 const POLL_INTERVAL_MS = 100;
@@ -26,6 +26,13 @@ export interface ImportPreviewState {
   checkFiles(files: File[]): void;
   changeOptions(changes: ImportOptions): void;
   clearPreview(): void;
+}
+
+/** Outlives the page, so that the organizer can correct the draft and come back to the same files. */
+let unfinishedInput: ImportInput | null = null;
+
+function rememberInput(input: ImportInput | null): void {
+  unfinishedInput = input;
 }
 
 async function runImportJob(
@@ -59,9 +66,17 @@ export function useImportPreview(): ImportPreviewState {
   const [job, setJob] = useState<ImportJob | null>(null);
   const check = useMutation({
     mutationFn: (input: ImportInput) => runImportJob(input, setProgress),
+    onMutate: rememberInput,
     scope: { id: 'import' },
   });
   const { files = [], options = {} } = check.variables ?? {};
+
+  const { mutate } = check;
+  useEffect(() => {
+    if (unfinishedInput) {
+      mutate(unfinishedInput, { onSuccess: setJob });
+    }
+  }, [mutate]);
 
   return {
     job,
@@ -84,6 +99,7 @@ export function useImportPreview(): ImportPreviewState {
       ),
     clearPreview() {
       setJob(null);
+      rememberInput(null);
       check.reset();
     },
   };
