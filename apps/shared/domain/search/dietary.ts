@@ -2,7 +2,8 @@ import { getEditDistance, splitWords, stemWord } from '../text';
 
 /** No word contains a colon, so a word can never match the start of such a term. */
 const ABSENCE_PREFIX = ':';
-const NEGATIONS = new Set(['no', 'non', 'not', 'without']);
+const NEGATIONS = new Set(['no', 'non', 'without']);
+const DENIALS = new Set(['not', 'isnt', 'never']);
 const DIETS = new Set([
   'vegan',
   'vegetarian',
@@ -31,7 +32,18 @@ const LITERAL_PAIRS = new Set([
   'free range',
   'free refill',
   'free refills',
+  'free sample',
+  'free samples',
 ]);
+
+/** A dietary phrase never spans one of these, as in "Nuts (free bag)". */
+const CLAUSE_SEPARATOR = /[();:–—]| - |,(?= ?free)/i;
+const INGREDIENT = `(?:${INGREDIENTS.join('|')})`;
+/** A whole clause such as "gluten and dairy free". "Egg & Gluten-Free Toast" is not free of egg. */
+const SHARED_FREE_CLAUSE = new RegExp(
+  `^(?:${INGREDIENT}-?, )*(?:${INGREDIENT}-?,? ?(?:and|&|/) ?)+${INGREDIENT}[ -]free$`,
+  'i',
+);
 
 function createAbsenceTerm(word: string): string {
   const stem = word === 'alcoholic' ? 'alcohol' : stemWord(word);
@@ -58,20 +70,14 @@ export function formatTerm(term: string): string {
 
 function canMarkAbsence(word: string): boolean {
   return (
-    word.endsWith('free') || NEGATIONS.has(word) || ABSENCE_WORDS.has(word)
+    word.endsWith('free') ||
+    NEGATIONS.has(word) ||
+    DENIALS.has(word) ||
+    ABSENCE_WORDS.has(word)
   );
 }
 
-/**
- * The words of `text`, with each phrase such as "nut-free" or "no nuts" replaced by one
- * absence term. So the phrase matches only itself, and "nut" does not match it.
- */
-export function splitTerms(text: string): string[] {
-  const plainWords = splitWords(text);
-  if (!plainWords.some(canMarkAbsence)) {
-    return plainWords;
-  }
-
+function joinAbsencePhrases(plainWords: string[]): string[] {
   // "Tree nut free" and "no sugar added" promise less than "nut free" and "sugar free".
   const words = plainWords
     .join(' ')
@@ -100,6 +106,40 @@ export function splitTerms(text: string): string[] {
     }
   }
   return terms;
+}
+
+/** Nothing after "not" is a dietary claim, as in "not certified nut-free". */
+function splitClauseTerms(clause: string): string[] {
+  const words = splitWords(clause);
+  if (SHARED_FREE_CLAUSE.test(clause.trim())) {
+    return words.slice(0, -1).map(createAbsenceTerm);
+  }
+  const denialIndex = words.findIndex(
+    (word, index) =>
+      DENIALS.has(word) || (NEGATIONS.has(word) && words[index + 2] === 'free'),
+  );
+  if (denialIndex < 0) {
+    return joinAbsencePhrases(words);
+  }
+  const [deniedTerm = '', ...laterTerms] = joinAbsencePhrases(
+    words.slice(denialIndex + 1),
+  );
+  return [
+    ...joinAbsencePhrases(words.slice(0, denialIndex)),
+    ABSENCE_PREFIX + deniedTerm.replace(ABSENCE_PREFIX, 'not'),
+    ...laterTerms.filter(term => !isDietaryTerm(term)),
+  ];
+}
+
+/**
+ * The words of `text`, with each phrase such as "nut-free" or "no nuts" replaced by one
+ * absence term. So the phrase matches only itself, and "nut" does not match it.
+ */
+export function splitTerms(text: string): string[] {
+  const words = splitWords(text);
+  return words.some(canMarkAbsence)
+    ? text.split(CLAUSE_SEPARATOR).flatMap(splitClauseTerms)
+    : words;
 }
 
 /** True when `text` is a dietary claim and nothing else, such as "Gluten-free" or "vegan". */

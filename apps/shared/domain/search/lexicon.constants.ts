@@ -50,7 +50,8 @@ export const KNOWN_WORDS = createWordSet(`
   tiramisu toast toffee tofu tomato torta tripe trout truffle tuna turkey turnip udon veal venison
   vodka waffle walleye walnut wasabi water whiskey wine wing wonton wrap yogurt ziti zucchini
   bank bathroom beach bike book cash chair charger cigar coat game hotel parking phone police
-  restroom ride shirt shoe soap sock stage table taxi ticket toilet towel wifi
+  restroom ride shirt shoe soap sock stage table taxi ticket toilet towel weed wifi
+  brunch cheap dinner free healthy lunch meal supper
 `);
 
 /** Loanwords whose sound English spelling rules do not give, respelled as they are said. */

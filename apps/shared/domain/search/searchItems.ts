@@ -4,6 +4,7 @@ import { FILLER_WORDS, KNOWN_WORDS } from './lexicon.constants';
 import { matchTerms } from './matchTerms';
 import type { ItemSet, SearchIndex } from './searchIndex';
 import { suggestSpellings, type Suggestion } from './spelling';
+import { SYNONYM_PHRASES } from './synonyms';
 import { collectItems, intersectSets, NO_ITEMS } from './termLookup';
 
 export const MAX_QUERY_LENGTH = 100;
@@ -12,6 +13,20 @@ const MIN_CORRECTED_LENGTH = 3;
 const MAX_CORRECTIONS_TRIED = 12;
 /** An unknown word is kept last of all: it may still join a corrected neighbor ("gluten fre"). */
 const UNCORRECTED_COST = 4;
+
+/** Phrases that match only when whole. Nobody craves gluten, so its first letters are enough. */
+const COMPLETIONS = [
+  ...['gluten free', 'dairy free', 'lactose free'].map(phrase => ({
+    phrase,
+    minLength: 3,
+  })),
+  ...[['nut', 'free'], ['peanut', 'free'], ...SYNONYM_PHRASES].map(
+    ([firstWord = '', ...rest]) => ({
+      phrase: [firstWord, ...rest].join(' '),
+      minLength: firstWord.length + 2,
+    }),
+  ),
+];
 
 export interface SearchResult {
   /** Null for a blank query, which matches every item. */
@@ -49,6 +64,31 @@ function searchInsideWords(
   return matches.size > 0
     ? { matches, fallback: { kind: 'innerMatch', query } }
     : null;
+}
+
+function searchCorrection(
+  index: SearchIndex,
+  query: string,
+): SearchResult | null {
+  const matches = matchTerms(index, splitTerms(query));
+  return matches.size > 0
+    ? { matches, fallback: { kind: 'spelling', query } }
+    : null;
+}
+
+function searchCompletions(
+  index: SearchIndex,
+  terms: string[],
+): SearchResult | null {
+  const text = terms.join(' ');
+  return (
+    COMPLETIONS.filter(
+      ({ phrase, minLength }) =>
+        text.length >= minLength && phrase.startsWith(text),
+    )
+      .map(({ phrase }) => searchCorrection(index, phrase))
+      .find(Boolean) ?? null
+  );
 }
 
 function listReplacements(
@@ -91,10 +131,9 @@ function searchNearSpellings(
   }
 
   for (const { words } of corrections) {
-    const query = words.map(formatTerm).join(' ');
-    const matches = matchTerms(index, splitTerms(query));
-    if (matches.size > 0) {
-      return { matches, fallback: { kind: 'spelling', query } };
+    const result = searchCorrection(index, words.map(formatTerm).join(' '));
+    if (result) {
+      return result;
     }
   }
   return null;
@@ -116,6 +155,7 @@ export function searchItems(index: SearchIndex, query: string): SearchResult {
   }
   return (
     searchInsideWords(index, terms) ??
+    searchCompletions(index, terms) ??
     searchNearSpellings(index, terms) ?? { matches: NO_ITEMS }
   );
 }

@@ -64,6 +64,7 @@ export const FOOD_SYNONYMS = [
   'whoopie pie, gob',
   'sprinkles, jimmies',
   'gelatin, jello',
+  'm m, m ms, mnms',
   'chocolate hazelnut, nutella',
 ];
 
