@@ -12,8 +12,8 @@ import {
 import { createServices } from '../servers/content/services';
 import { startServer } from '../servers/content/startServer';
 import { CLOCK_PATH, START_TIME } from './scenario.constants';
-import { createTestAccounts, seedFestivalUnderWay } from './seed';
 import { createAdjustableClock, type AdjustableClock } from './standIns';
+import { createTestAccounts } from './testAccounts';
 import { TEST_LOGIN } from './testLogin';
 
 /** Always loopback, whatever the settings say, because the test login is public. */
@@ -66,7 +66,6 @@ async function runDevServers(): Promise<void> {
     ...(await createServices(database, clock)),
     accounts: await createTestAccounts(),
   };
-  seedFestivalUnderWay(services);
 
   // Vite takes the desk's port, and forwards its API to a free one.
   const guideUrl = `http://localhost:${GUIDE_PORT}`;
