@@ -1,6 +1,6 @@
 import { faCircleXmark } from '@fortawesome/free-solid-svg-icons/faCircleXmark';
 import { faMagnifyingGlass } from '@fortawesome/free-solid-svg-icons/faMagnifyingGlass';
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { COMMON_STRINGS, RADIUS, SIZES, SPACING } from '../constants';
 import { useAppTheme } from '../hooks';
@@ -9,6 +9,7 @@ import { IconButton } from './IconButton';
 import { getInputFont } from './textStyles';
 
 interface SearchFieldProps extends TextInputProps {
+  ref?: Ref<TextInput>;
   /** Read by screen readers. */
   label: string;
   value: string;

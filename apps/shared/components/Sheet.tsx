@@ -1,10 +1,12 @@
 import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
+import { useNavigation } from '@react-navigation/native';
 import {
   useEffect,
   useMemo,
   useState,
   type ReactElement,
   type ReactNode,
+  type RefObject,
 } from 'react';
 import {
   Animated,
@@ -16,21 +18,26 @@ import {
   ScrollView,
   StyleSheet,
   View,
+  type TextInput,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COMMON_STRINGS, RADIUS, SIZES, SPACING } from '../constants';
 import { useAppTheme, useReducedMotion, useServices } from '../hooks';
 import { Heading } from './Heading';
 import { IconButton } from './IconButton';
+import { useCloseRequest } from './useCloseRequest';
 
 const ENTRY_OFFSET = 120;
 const ENTRY_DURATION_MS = 200;
 const DISMISS_DRAG_DISTANCE = 64;
+/** Android does not raise the keyboard for a field that is focused as its modal appears. */
+const FOCUS_DELAY_MS = Platform.OS === 'android' ? 100 : 0;
 
 interface SheetProps {
   title: string;
   onClose: () => void;
-  onShow?: () => void;
+  /** The field that takes the focus when the sheet opens. */
+  inputRef?: RefObject<TextInput | null>;
   children: ReactNode;
   /** Stays visible below the scrolling content. */
   footer?: ReactNode;
@@ -55,7 +62,7 @@ function slideToRest(offset: Animated.Value, durationMs: number): void {
 export function Sheet({
   title,
   onClose,
-  onShow,
+  inputRef,
   children,
   footer,
   isFullHeight = false,
@@ -63,10 +70,16 @@ export function Sheet({
 }: SheetProps): ReactElement {
   const theme = useAppTheme();
   const insets = useSafeAreaInsets();
+  const navigation = useNavigation();
   const { BlurView } = useServices().ports;
   const durationMs = useReducedMotion() ? 0 : ENTRY_DURATION_MS;
   const [offset] = useState(() => new Animated.Value(ENTRY_OFFSET));
 
+  useCloseRequest(onClose);
+  useEffect(
+    () => navigation.addListener('blur', onClose),
+    [navigation, onClose],
+  );
   useEffect(() => slideToRest(offset, durationMs), [offset, durationMs]);
 
   const dragResponder = useMemo(
@@ -98,7 +111,9 @@ export function Sheet({
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      onShow={onShow}
+      onShow={() =>
+        setTimeout(() => inputRef?.current?.focus(), FOCUS_DELAY_MS)
+      }
       onRequestClose={onClose}
     >
       <BlurView colorScheme={theme.colorScheme} />

@@ -34,3 +34,4 @@ export * from './textStyles';
 export * from './toggleProps';
 export * from './Touchable';
 export * from './UnlistedScreen';
+export * from './useCloseRequest';

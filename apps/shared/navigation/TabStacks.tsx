@@ -1,9 +1,8 @@
-import { useIsFocused } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactElement, ReactNode } from 'react';
-import { Platform, View, type ViewStyle } from 'react-native';
-import { layoutStyles } from '../components';
+import { Fragment, type ReactElement, type ReactNode } from 'react';
+import { Platform } from 'react-native';
 import FoodScreen from '../screens/FoodScreen';
+import { BrowserScene } from './BrowserScene';
 import {
   BoothScreen,
   EventDetailScreen,
@@ -24,32 +23,26 @@ interface TabStackProps {
 
 const Stack = createNativeStackNavigator<ScreenParamList>();
 
-/** A browser only stacks the other tabs behind this one, where they would still be painted and take the focus. */
-const INACTIVE_TAB_STYLE = Platform.select({
-  web: { contentVisibility: 'hidden' } as ViewStyle,
-});
+const Scene = Platform.OS === 'web' ? BrowserScene : Fragment;
 
-function TabScene({ children }: TabStackProps): ReactElement {
-  return (
-    <View style={[layoutStyles.fill, !useIsFocused() && INACTIVE_TAB_STYLE]}>
-      {children}
-    </View>
-  );
-}
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  // Under a card, a browser's navigator would give the covered screen `display: none`.
+  presentation: Platform.OS === 'web' ? 'transparentModal' : 'card',
+} as const;
 
 function TabStack({ children }: TabStackProps): ReactElement {
   return (
-    <TabScene>
-      {' '}
-      <Stack.Navigator
-        screenOptions={{ headerShown: false }}
-        screenLayout={screen => (
+    <Stack.Navigator
+      screenOptions={SCREEN_OPTIONS}
+      screenLayout={screen => (
+        <Scene>
           <ScreenBoundary>{screen.children}</ScreenBoundary>
-        )}
-      >
-        {children}
-      </Stack.Navigator>
-    </TabScene>
+        </Scene>
+      )}
+    >
+      {children}
+    </Stack.Navigator>
   );
 }
 

@@ -36,7 +36,9 @@ export default function MapScreen({
     markers,
     route.params,
   );
-  const [openSheet, setOpenSheet] = useState<'marker' | 'places' | null>(null);
+  const [openSheet, setOpenSheet] = useState<
+    'marker' | 'places' | 'search' | null
+  >(null);
   const selectedMarker = markers.find(
     marker => marker.id === selection.markerId,
   );
@@ -84,7 +86,10 @@ export default function MapScreen({
           },
         ]}
       >
-        <MapHeader onOpenList={() => setOpenSheet('places')} />
+        <MapHeader
+          onSearch={() => setOpenSheet('search')}
+          onOpenList={() => setOpenSheet('places')}
+        />
         <View testID="map-view" onLayout={measureView} style={styles.overlay} />
         <MapChips
           highlight={selection.highlight}
@@ -97,9 +102,10 @@ export default function MapScreen({
           onClose={() => setOpenSheet(null)}
         />
       )}
-      {openSheet === 'places' && (
+      {(openSheet === 'places' || openSheet === 'search') && (
         <PlacesSheet
           markers={markers}
+          focusesSearch={openSheet === 'search'}
           onShowOnMap={showPlace}
           onClose={() => setOpenSheet(null)}
         />

@@ -47,7 +47,7 @@ export default function ScheduleScreen({
           ),
         )}
       </ChipRow>
-      <ScheduleList key={stageId} days={days} />
+      <ScheduleList key={`${stageId} ${days[0]?.dayNumber}`} days={days} />
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import { faCircleInfo } from '@fortawesome/free-solid-svg-icons/faCircleInfo';
 import { faLinkSlash } from '@fortawesome/free-solid-svg-icons/faLinkSlash';
 import { faStar } from '@fortawesome/free-solid-svg-icons/faStar';
-import { useLayoutEffect, useMemo, useState, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   ActionButton,
@@ -29,19 +29,9 @@ import {
 import type { ScreenProps } from '../navigation';
 import { PlanList } from './Favorites/PlanList';
 import { PlanSummary } from './Favorites/PlanSummary';
+import { usePageFragment } from './SharedPlan/usePageFragment';
 
 const STRINGS = PLAN_STRINGS.received;
-
-/** The page's last non-empty fragment: the navigator clears it when another screen opens. */
-function usePageFragment(): string {
-  const { watchFragment } = useServices().ports.sharing;
-  const [fragment, setFragment] = useState('');
-  useLayoutEffect(
-    () => watchFragment?.(value => setFragment(previous => value || previous)),
-    [watchFragment],
-  );
-  return fragment;
-}
 
 /** Ids that this copy has never heard of are kept: the sender may have a newer copy. */
 function listAddableIds(plan: WalkPlan): string[] {

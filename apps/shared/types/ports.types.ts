@@ -67,11 +67,12 @@ export interface Sharing {
     title: string;
     url: string;
   }): Promise<'shared' | 'copied' | 'dismissed'>;
-  /**
-   * Reports the page's URL fragment now and whenever it changes. Only a browser has one,
-   * and there the navigator does not pass it on.
-   */
-  watchFragment?: (onChange: (fragment: string) => void) => Unsubscribe;
+  /** Only a browser has a URL fragment, and there the navigator does not pass it on. */
+  pageFragment?: {
+    /** Reports the fragment now and whenever it changes. */
+    watchValue(onChange: (fragment: string) => void): Unsubscribe;
+    setValue(fragment: string): void;
+  };
 }
 
 export interface BlurViewProps {

@@ -37,3 +37,8 @@ body,
 [data-testid='list-cell'] {
   contain: layout style;
 }
+
+/* Keeps a control that takes the keyboard's focus clear of the floating tab bar. */
+main button {
+  scroll-margin-bottom: 96px;
+}

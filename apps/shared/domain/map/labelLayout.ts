@@ -113,9 +113,17 @@ export function placeSymbolLabel(
       context,
     );
   }
-  const label = createLabel('place', wrapText(marker.label, 15), symbol);
+  const words = marker.label.split(' ');
+  const wrappings = [
+    wrapText(marker.label, 15),
+    ...(words.length === MAX_LINES ? [words] : []),
+  ];
   return placeFirstFitting(
-    DIRECTIONS.map(direction => moveBeside(label, symbol, direction)),
+    wrappings
+      .map(lines => createLabel('place', lines, symbol))
+      .flatMap(label =>
+        DIRECTIONS.map(direction => moveBeside(label, symbol, direction)),
+      ),
     context,
   );
 }

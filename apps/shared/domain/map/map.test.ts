@@ -151,3 +151,14 @@ test.each([
     expected,
   ),
 );
+
+test('neighboring stops do not cover each other from afar', () => {
+  const stopBoothIds = index.bundle.booths.slice(0, 6).map(booth => booth.id);
+  const stops = layOutMap(scene, 1, EDGES, { stopBoothIds }).symbols.filter(
+    ({ form }) => form === 'stop',
+  );
+  const coveredStops = stops.filter(stop =>
+    stops.some(other => other !== stop && doBoxesOverlap(stop, other)),
+  );
+  expect([stops.length, coveredStops.length]).toEqual([6, 0]);
+});

@@ -76,7 +76,8 @@ export function layOutMap(
     otherPlaces.filter(marker => !isMajorMarker(marker)),
   );
   const icons = [...emphasizedIcons, ...majorIcons, ...minorIcons];
-  stalls.forEach(stall => context.grid.reserveBox(stall));
+  const edgeLabels = listEdgeLabels(edgeNames, context);
+  [...stalls, ...edgeLabels].forEach(box => context.grid.reserveBox(box));
 
   const namedStalls = pitch >= DETAIL_PITCHES.organizations ? stalls : [];
   const namedIcons = icons.filter(
@@ -91,7 +92,7 @@ export function layOutMap(
     ...placeLabels(
       [...namedStalls, ...namedIcons].filter(symbol => !isAlwaysNamed(symbol)),
     ),
-    ...listEdgeLabels(edgeNames, context),
+    ...edgeLabels,
   ];
   return {
     scale,

@@ -27,6 +27,9 @@ const NUDGE_OFFSETS = [0, 6, -6, 12, -12].flatMap(distance => [
   { x: 0, y: distance },
 ]);
 
+/** From afar, neighboring stops line up outward from the street, by these pixel distances. */
+const STOP_SETBACKS = [0, 26, 52, 78];
+
 export interface MapEmphasis {
   highlightedKind?: string;
   selectedId?: string;
@@ -153,13 +156,20 @@ export function placeStop(
     text: String(stopNumber),
     isEmphasized: false,
   };
+  const outward = getOutwardDirection(stall.marker, scene);
   if (stall.form === 'numberedStall') {
-    const outward = getOutwardDirection(stall.marker, scene);
     stop.x -= (outward.x * (stall.width + size)) / 2;
     stop.y -= (outward.y * (stall.height + size)) / 2;
+    grid.reserveBox(stop);
+    return stop;
   }
-  grid.reserveBox(stop);
-  return stop;
+  return (
+    STOP_SETBACKS.map(setback => ({
+      ...stop,
+      x: stop.x + outward.x * setback,
+      y: stop.y + outward.y * setback,
+    })).find(candidate => grid.tryReserveBox(candidate)) ?? stop
+  );
 }
 
 /** The unit vector on the screen from the street toward the booth's side. */

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { getEventStatus, sortEvents } from '.';
+import { findCurrentEvent, getEventStatus, sortEvents } from '.';
 
 const LATE_EVENT = {
   title: 'Disco',
@@ -28,4 +28,11 @@ test('a cancelled event is never on now', () => {
 test('sorts by instant, whatever the offset', () => {
   const earlier = { title: 'Band', startAt: '2027-10-09T03:00:00Z' };
   expect(sortEvents([LATE_EVENT, earlier])).toEqual([earlier, LATE_EVENT]);
+});
+
+test('the current event is not one that has run all day', () => {
+  const allDay = { ...LATE_EVENT, startAt: '2027-10-08T08:00:00-05:00' };
+  expect(
+    findCurrentEvent([allDay, LATE_EVENT], Date.parse(LATE_EVENT.startAt)),
+  ).toBe(LATE_EVENT);
 });

@@ -1,6 +1,6 @@
 import { compareKeys, groupBy } from '../collections';
 import type { ContentBundle, FestivalEvent } from '../content';
-import { getDayNumber } from '../time';
+import { getDayNumber, HOUR_MS } from '../time';
 
 export type EventStatus = 'upcoming' | 'now' | 'past' | 'cancelled';
 
@@ -55,12 +55,18 @@ export function groupEventsByDay(
   }));
 }
 
-/** The first of `sortedEvents` that is in progress or still to come. */
+/** The first event that is in progress, passing over all-day ones that began long before the rest. Otherwise the next to come. */
 export function findCurrentEvent(
   sortedEvents: readonly FestivalEvent[],
   nowMs: number,
 ): FestivalEvent | undefined {
-  return sortedEvents.find(
-    event => !event.cancelled && nowMs < Date.parse(event.endAt),
+  const runningEvents = sortedEvents.filter(
+    event => getEventStatus(event, nowMs) === 'now',
+  );
+  const latestStartMs = Date.parse(runningEvents.at(-1)?.startAt ?? '');
+  return (
+    runningEvents.find(
+      event => Date.parse(event.startAt) >= latestStartMs - HOUR_MS,
+    ) ?? sortedEvents.find(event => getEventStatus(event, nowMs) === 'upcoming')
   );
 }

@@ -67,6 +67,12 @@ export function useFoodSearch(): FoodSearch {
     [],
   );
 
+  // An update can remove the chosen category.
+  const { categoryId } = criteria.filters;
+  if (categoryId !== null && !index.categoriesById.has(categoryId)) {
+    changeFilters({ categoryId: null });
+  }
+
   return {
     criteria,
     changeFilters,

@@ -5,9 +5,13 @@ import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card, IconButton } from '../../components';
-import { MAP_STRINGS, RADIUS } from '../../constants';
+import { MAP_STRINGS, RADIUS, SIZES } from '../../constants';
+
+const COLUMN_HEIGHT = 4 * SIZES.touchTarget;
 
 interface MapButtonsProps {
+  /** With too little room for a column, the buttons form a row. */
+  availableHeight: number;
   onZoomIn: () => void;
   onZoomOut: () => void;
   onShowAll: () => void;
@@ -15,13 +19,16 @@ interface MapButtonsProps {
 }
 
 export function MapButtons({
+  availableHeight,
   onZoomIn,
   onZoomOut,
   onShowAll,
   onLocate,
 }: MapButtonsProps): ReactElement {
   return (
-    <Card style={styles.buttons}>
+    <Card
+      style={[styles.buttons, availableHeight < COLUMN_HEIGHT && styles.row]}
+    >
       <IconButton
         icon={faPlus}
         label={MAP_STRINGS.zoomIn}
@@ -60,4 +67,5 @@ const styles = StyleSheet.create({
     padding: 0,
     borderRadius: RADIUS.pill,
   },
+  row: { flexDirection: 'row' },
 });

@@ -2,36 +2,53 @@ import { faListUl } from '@fortawesome/free-solid-svg-icons/faListUl';
 import { faMagnifyingGlass } from '@fortawesome/free-solid-svg-icons/faMagnifyingGlass';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Card, Icon, layoutStyles, Touchable } from '../../components';
+import {
+  AppText,
+  Card,
+  Icon,
+  IconButton,
+  layoutStyles,
+  Touchable,
+} from '../../components';
 import { MAP_STRINGS, SIZES, SPACING } from '../../constants';
 import { useAppTheme } from '../../hooks';
 import { LocationBanner } from './LocationBanner';
 
 interface MapHeaderProps {
+  onSearch: () => void;
   onOpenList: () => void;
 }
 
-export function MapHeader({ onOpenList }: MapHeaderProps): ReactElement {
+export function MapHeader({
+  onSearch,
+  onOpenList,
+}: MapHeaderProps): ReactElement {
   const theme = useAppTheme();
   return (
     <View style={styles.header}>
       <Card style={styles.card}>
-        <Touchable
-          testID="open-places"
-          aria-label={`${MAP_STRINGS.find}. ${MAP_STRINGS.listTitle}`}
-          onPress={onOpenList}
-          style={[layoutStyles.row, layoutStyles.gutters]}
-        >
-          <Icon icon={faMagnifyingGlass} color={theme.textSecondary} />
-          <AppText
-            color="textSecondary"
-            numberOfLines={1}
-            style={layoutStyles.fill}
+        <View style={styles.bar}>
+          <Touchable
+            onPress={onSearch}
+            style={[layoutStyles.row, layoutStyles.fill]}
           >
-            {MAP_STRINGS.find}
-          </AppText>
-          <Icon icon={faListUl} color={theme.tints.blue.text} size={18} />
-        </Touchable>
+            <Icon icon={faMagnifyingGlass} color={theme.textSecondary} />
+            <AppText
+              color="textSecondary"
+              numberOfLines={1}
+              style={layoutStyles.fill}
+            >
+              {MAP_STRINGS.find}
+            </AppText>
+          </Touchable>
+          <IconButton
+            testID="open-places"
+            icon={faListUl}
+            label={MAP_STRINGS.listTitle}
+            size={18}
+            onPress={onOpenList}
+          />
+        </View>
         <LocationBanner />
       </Card>
     </View>
@@ -46,5 +63,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.sm,
     paddingTop: SPACING.sm,
   },
+  bar: { flexDirection: 'row', paddingLeft: SPACING.gutter },
   card: { gap: 0, padding: 0, overflow: 'hidden' },
 });

@@ -128,6 +128,7 @@ export function MapView({
       >
         <Compass northDegrees={scene.northDegrees} />
         <MapButtons
+          availableHeight={view.height - SPACING.sm}
           onZoomIn={() => zoomBy(ZOOM_STEP)}
           onZoomOut={() => zoomBy(1 / ZOOM_STEP)}
           onShowAll={() =>

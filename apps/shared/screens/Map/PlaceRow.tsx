@@ -42,7 +42,7 @@ export function PlaceRow({
           <IconTile {...FEATURE_STYLES[marker.symbol]} />
           <View style={layoutStyles.fill}>
             <AppText variant="rowTitle">{marker.label}</AppText>
-            <AppText tabular variant="detail" color="textSecondary">
+            <AppText tabular variant="caption" color="textSecondary">
               {describeMarker(marker, origin)}
               {marker.accessible && ` · ${MAP_STRINGS.accessible}`}
             </AppText>

@@ -1,6 +1,6 @@
 import { faMagnifyingGlass } from '@fortawesome/free-solid-svg-icons/faMagnifyingGlass';
-import { useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useMemo, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View, type TextInput } from 'react-native';
 import {
   ActionButton,
   Chip,
@@ -28,6 +28,7 @@ const KINDS = Object.keys(MAP_STRINGS.kinds) as FeatureKind[];
 
 interface PlacesSheetProps {
   markers: MapMarker[];
+  focusesSearch: boolean;
   onShowOnMap: (markerId: string) => void;
   onClose: () => void;
 }
@@ -35,9 +36,11 @@ interface PlacesSheetProps {
 /** The map as a searchable list, nearest first. */
 export function PlacesSheet({
   markers,
+  focusesSearch,
   onShowOnMap,
   onClose,
 }: PlacesSheetProps): ReactElement {
+  const inputRef = useRef<TextInput>(null);
   const [query, setQuery] = useState('');
   const [kind, setKind] = useState<FeatureKind | null>(null);
   const [rowLimit, setRowLimit] = useState(PAGE_SIZE);
@@ -54,9 +57,15 @@ export function PlacesSheet({
   );
 
   return (
-    <Sheet title={MAP_STRINGS.listTitle} isFullHeight onClose={onClose}>
+    <Sheet
+      title={MAP_STRINGS.listTitle}
+      isFullHeight
+      inputRef={focusesSearch ? inputRef : undefined}
+      onClose={onClose}
+    >
       <View>
         <SearchField
+          ref={inputRef}
           testID="place-search"
           label={MAP_STRINGS.find}
           placeholder={MAP_STRINGS.searchPlaceholder}

@@ -1,5 +1,5 @@
 import { useRef, useState, type ReactElement } from 'react';
-import { Platform, StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, TextInput, View } from 'react-native';
 import {
   ActionButton,
   AppText,
@@ -24,9 +24,6 @@ const UNIT_OPTIONS = (['in', 'cm'] as const).map(value => ({
   value,
   label: STRINGS.units[value],
 }));
-
-/** Android does not raise the keyboard for a field that is focused as its modal appears. */
-const FOCUS_DELAY_MS = Platform.OS === 'android' ? 100 : 0;
 
 interface HeightSheetProps {
   onClose: () => void;
@@ -95,7 +92,7 @@ export function HeightSheet({ onClose }: HeightSheetProps): ReactElement {
       title={STRINGS.title}
       footer={footer}
       onClose={onClose}
-      onShow={() => setTimeout(() => inputRef.current?.focus(), FOCUS_DELAY_MS)}
+      inputRef={inputRef}
     >
       <Segments
         label={STRINGS.unitLabel}

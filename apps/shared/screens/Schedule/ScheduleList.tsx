@@ -55,13 +55,25 @@ export function ScheduleList({ days }: ScheduleListProps): ReactElement {
     rows[initialIndex]?.dayNumber ?? 0,
   );
 
-  function scrollToDay(dayNumber: number): void {
+  // The last days may be too short to reach the top, so a jump ignores which heading is stuck.
+  const isJumpingRef = useRef(false);
+
+  async function scrollToDay(dayNumber: number): Promise<void> {
     setVisibleDay(dayNumber);
+    isJumpingRef.current = true;
     // One point further, so that rounding cannot leave the previous day's heading stuck.
-    void listRef.current?.scrollToIndex({
+    await listRef.current?.scrollToIndex({
       index: rows.findIndex(row => row.dayNumber === dayNumber),
       viewOffset: 1,
     });
+    isJumpingRef.current = false;
+  }
+
+  function handleStickyChange(index: number): void {
+    const row = rows[index];
+    if (row && !isJumpingRef.current) {
+      setVisibleDay(row.dayNumber);
+    }
   }
 
   return (
@@ -87,9 +99,7 @@ export function ScheduleList({ days }: ScheduleListProps): ReactElement {
         ItemSeparatorComponent={Separator}
         stickyHeaderIndices={headingIndexes}
         stickyHeaderConfig={STICKY_HEADING_CONFIG}
-        onChangeStickyIndex={index =>
-          setVisibleDay(current => rows[index]?.dayNumber ?? current)
-        }
+        onChangeStickyIndex={handleStickyChange}
         initialScrollIndex={initialIndex}
         initialScrollIndexParams={BELOW_STICKY_HEADING}
       />

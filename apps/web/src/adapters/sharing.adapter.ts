@@ -6,11 +6,15 @@ export function createBrowserSharing(
 ): Sharing {
   return {
     guideUrl,
-    watchFragment(onChange) {
-      const reportFragment = (): void => onChange(location.hash.slice(1));
-      reportFragment();
-      addEventListener('hashchange', reportFragment);
-      return () => removeEventListener('hashchange', reportFragment);
+    pageFragment: {
+      watchValue(onChange) {
+        const reportFragment = (): void => onChange(location.hash.slice(1));
+        reportFragment();
+        addEventListener('hashchange', reportFragment);
+        return () => removeEventListener('hashchange', reportFragment);
+      },
+      setValue: fragment =>
+        history.replaceState(history.state, '', `#${fragment}`),
     },
     async shareLink(link) {
       if (!browser.share) {

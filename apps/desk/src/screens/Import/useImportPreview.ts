@@ -31,10 +31,6 @@ export interface ImportPreviewState {
 /** Outlives the page, so that the organizer can correct the draft and come back to the same files. */
 let unfinishedInput: ImportInput | null = null;
 
-function rememberInput(input: ImportInput | null): void {
-  unfinishedInput = input;
-}
-
 async function runImportJob(
   { files, options }: ImportInput,
   onProgress: (progress: ImportProgress) => void,
@@ -62,45 +58,42 @@ async function runImportJob(
 
 /** Checks the chosen files on the server, again after each answer from the organizer. */
 export function useImportPreview(): ImportPreviewState {
+  const [input, setInput] = useState(unfinishedInput);
   const [progress, setProgress] = useState<ImportProgress | null>(null);
   const [job, setJob] = useState<ImportJob | null>(null);
-  const check = useMutation({
-    mutationFn: (input: ImportInput) => runImportJob(input, setProgress),
-    onMutate: rememberInput,
+  const { mutate, reset, isPending, error } = useMutation({
+    mutationFn: (checked: ImportInput) => runImportJob(checked, setProgress),
     scope: { id: 'import' },
   });
-  const { files = [], options = {} } = check.variables ?? {};
+  const { files = [], options = {} } = input ?? {};
 
-  const { mutate } = check;
   useEffect(() => {
-    if (unfinishedInput) {
-      mutate(unfinishedInput, { onSuccess: setJob });
+    unfinishedInput = input;
+    if (input) {
+      mutate(input, { onSuccess: setJob });
     }
-  }, [mutate]);
+  }, [input, mutate]);
 
   return {
     job,
     options,
-    progress: check.isPending ? progress : null,
-    error: check.error,
+    progress: isPending ? progress : null,
+    error,
     checkFiles(newFiles) {
       setJob(null);
       // Answers about names and heights still hold for a corrected file. Column positions may not.
       const { acceptedSuggestionIds, heights } = options;
-      check.mutate(
-        { files: newFiles, options: { acceptedSuggestionIds, heights } },
-        { onSuccess: setJob },
-      );
+      setInput({
+        files: newFiles,
+        options: { acceptedSuggestionIds, heights },
+      });
     },
     changeOptions: changes =>
-      check.mutate(
-        { files, options: { ...options, ...changes } },
-        { onSuccess: setJob },
-      ),
+      setInput({ files, options: { ...options, ...changes } }),
     clearPreview() {
       setJob(null);
-      rememberInput(null);
-      check.reset();
+      setInput(null);
+      reset();
     },
   };
 }
