@@ -1,4 +1,5 @@
 export * from './ActionButton';
+export * from './AfterFirstPaint';
 export * from './AppText';
 export * from './Badge';
 export * from './Banner';

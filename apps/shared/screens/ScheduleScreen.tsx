@@ -1,6 +1,12 @@
 import { faCalendarDays } from '@fortawesome/free-solid-svg-icons/faCalendarDays';
 import { useMemo, type ReactElement } from 'react';
-import { Chip, ChipRow, EmptyState, Screen } from '../components';
+import {
+  AfterFirstPaint,
+  Chip,
+  ChipRow,
+  EmptyState,
+  Screen,
+} from '../components';
 import { COMMON_STRINGS, SCHEDULE_STRINGS } from '../constants';
 import { groupEventsByDay } from '../domain';
 import { useContentIndex } from '../hooks';
@@ -47,7 +53,9 @@ export default function ScheduleScreen({
           ),
         )}
       </ChipRow>
-      <ScheduleList key={`${stageId} ${days[0]?.dayNumber}`} days={days} />
+      <AfterFirstPaint>
+        <ScheduleList key={`${stageId} ${days[0]?.dayNumber}`} days={days} />
+      </AfterFirstPaint>
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 import { Fragment, type ReactElement, type ReactNode } from 'react';
-import { ScreenList } from '../../components';
+import { AfterFirstPaint, ScreenList } from '../../components';
 import type { OfferingDetails, WalkPlan } from '../../domain';
 import { PlanStop } from './PlanStop';
 import { TimelineEnd } from './Timeline';
@@ -20,28 +20,30 @@ export function PlanList({
 }: PlanListProps): ReactElement {
   const hasStops = plan.stops.length > 0;
   return (
-    <ScreenList
-      data={plan.stops}
-      keyExtractor={stop => stop.booth.id}
-      renderItem={({ item: stop, index }) => (
-        <PlanStop stop={stop} stopNumber={index + 1}>
-          {stop.entries.map(entry => (
-            <Fragment key={entry.offering.id}>{renderEntry(entry)}</Fragment>
-          ))}
-        </PlanStop>
-      )}
-      ListHeaderComponent={
-        <>
-          {header}
-          {hasStops && <TimelineEnd end="westEnd" />}
-        </>
-      }
-      ListFooterComponent={
-        <>
-          {hasStops && <TimelineEnd end="eastEnd" />}
-          {footer}
-        </>
-      }
-    />
+    <AfterFirstPaint>
+      <ScreenList
+        data={plan.stops}
+        keyExtractor={stop => stop.booth.id}
+        renderItem={({ item: stop, index }) => (
+          <PlanStop stop={stop} stopNumber={index + 1}>
+            {stop.entries.map(entry => (
+              <Fragment key={entry.offering.id}>{renderEntry(entry)}</Fragment>
+            ))}
+          </PlanStop>
+        )}
+        ListHeaderComponent={
+          <>
+            {header}
+            {hasStops && <TimelineEnd end="westEnd" />}
+          </>
+        }
+        ListFooterComponent={
+          <>
+            {hasStops && <TimelineEnd end="eastEnd" />}
+            {footer}
+          </>
+        }
+      />
+    </AfterFirstPaint>
   );
 }
