@@ -51,4 +51,6 @@ async function checkDomainBundle(): Promise<void> {
   console.log(`Metro's bundle of domain/ runs: ${summary}`);
 }
 
-await Promise.all([buildApp('ios'), buildApp('android'), checkDomainBundle()]);
+await Promise.all([buildApp('ios'), buildApp('android')]);
+// Last, so that Metro finds its modules in the iOS build's cache.
+await checkDomainBundle();
