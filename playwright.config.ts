@@ -1,6 +1,23 @@
 import { defineConfig } from '@playwright/test';
 import { findChromium } from './dev/findChromium';
 
+const DISABLED_FEATURES = [
+  // Each of these starts a renderer for every test.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'SpareRendererForSitePerProcess',
+  // The flag replaces Playwright's own, which disables these.
+  'AimEnabled',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsUpgrades',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+];
+
 // The tests run on the production build: run `npm run build` first.
 export default defineConfig({
   testDir: 'apps',
@@ -16,7 +33,10 @@ export default defineConfig({
   expect: { timeout: 10_000 },
   reporter: 'list',
   use: {
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: {
+      executablePath: findChromium(),
+      args: [`--disable-features=${DISABLED_FEATURES.join()}`],
+    },
     actionTimeout: 15_000,
     viewport: { width: 390, height: 844 },
     hasTouch: true,

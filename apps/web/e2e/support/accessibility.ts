@@ -10,7 +10,11 @@ const WCAG_22_AA_TAGS = [
 ];
 
 export async function expectNoAxeViolations(page, stateName) {
-  const { violations } = await new AxeBuilder({ page })
+  // Injecting axe takes longer than most checks, so a page gets it only once.
+  const axeSource = (await page.evaluate(() => 'axe' in window))
+    ? ';'
+    : undefined;
+  const { violations } = await new AxeBuilder({ page, axeSource })
     .setLegacyMode()
     .withTags(WCAG_22_AA_TAGS)
     .analyze();
