@@ -121,6 +121,12 @@ test.each([
     /more cells than the header/,
   ],
   [
+    'an overlong cell',
+    'menu.csv',
+    () => `Booth,Item\n12,${'1'.repeat(10_001)}`,
+    /Row 2 has a cell of more than 10,000/,
+  ],
+  [
     'a formula error',
     'menu.csv',
     () => 'Booth,Item\n12,#REF!',
@@ -170,7 +176,8 @@ test.each([
 
 test('keeps a Notes column out of a setting’s value', async () => {
   const { draft } = await importTexts({
-    festival: 'Setting,Value,Notes\nName,Harvest Fair,as on the poster\nTime zone,UTC',
+    festival:
+      'Setting,Value,Notes\nName,Harvest Fair,as on the poster\nTime zone,UTC',
   });
   expect(draft.festival.name).toBe('Harvest Fair');
 });

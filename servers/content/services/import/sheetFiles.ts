@@ -85,6 +85,14 @@ function readCsvRows(bytes: Uint8Array): RawRow[] {
 }
 
 function cleanRows(rows: RawRow[]): RawRow[] {
+  const overlongRow = rows.find(({ cells }) =>
+    cells.some(cell => cell.length > IMPORT_LIMITS.cellCharacters),
+  );
+  if (overlongRow) {
+    throw new SheetError(
+      `Row ${overlongRow.rowNumber} has a cell of more than 10,000 characters.`,
+    );
+  }
   return rows
     .map(({ rowNumber, cells }) => ({ rowNumber, cells: cells.map(cleanCell) }))
     .filter(({ cells }) => cells.some(Boolean));

@@ -39,6 +39,8 @@ describe('prices', () => {
     ['$5 ($1 deposit)', 500],
     ['$8 (1.25 pound)', 800],
     ['Large $5, extra large $7', 500],
+    ['$5 refills $1', 500],
+    ['$5, cheese $1 extra', 500],
     ['2-4 dollars', 200],
     ['Free - $3', 0],
     ['market price', null],

@@ -17,9 +17,14 @@ const MEASURE = new RegExp(
   String.raw`(?<![$\d.,]|\$ )(?:\d/)?(?:${AMOUNT})[ -]?(?:(?:oz|ounce|lb|pound|inch|liter|gal)[a-z]*|["”])`,
   'gi',
 );
+const EXTRA_NOUN = '(?:extra(?! ?large)|refills?|toppings?|deposit|fee)';
 /** An extra cannot be bought alone, so its amount is not the least that one can pay. */
 const EXTRA_CLAUSE = new RegExp(
-  String.raw`(?:\+|\b(?:add|plus|extra(?! ?large)|refills?|toppings?|deposit|save)\b)[^\d$.,;/)]*(?:${MONEY}|\d+)|(?:${MONEY}) (?:extra|more|off|refills?|deposit|fee|(?:per )?toppings?)\b(?! ?large)`,
+  [
+    String.raw`(?:\+|\b(?:add|plus|save|${EXTRA_NOUN})\b)[^\d$.,;/)]*(?:${MONEY}|\d+)`,
+    // In "$5 refills $1", the noun belongs to the amount after it.
+    String.raw`(?:${MONEY}) (?:more|off|(?:per )?${EXTRA_NOUN})\b(?![^,;/)]*\d)`,
+  ].join('|'),
   'gi',
 );
 /** A count beside an amount, which is written as "$": "3/$", "6 wings" or "$ for 3". */
