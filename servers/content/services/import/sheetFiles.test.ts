@@ -195,3 +195,10 @@ test.each([
     );
   },
 );
+
+test('skips rows that only draw a line', async () => {
+  const { draft } = await importTexts({
+    menu: 'Booth,Item\n12,Tea\n-----,-----\n13,Pie\n===',
+  });
+  expect(listOfferings(draft)).toEqual(['12 Tea', '13 Pie']);
+});

@@ -17,6 +17,7 @@ const DELIMITERS = [',', ';', '\t', '|'];
 const DELIMITER_SAMPLE_LENGTH = 8192;
 const FULLWIDTH_CHARACTERS = /[\uff01-\uff5e]+/g;
 const SCIENTIFIC_NUMBER = /^-?\d(\.\d+)?e[+-]\d\d?$/i;
+const EMPTY_OR_DIVIDER = /^[-–—=_*`]*$/;
 const INVISIBLE_CHARACTERS =
   /[\u00ad\u200b\u200e\u200f\u2060\ufeff]|[^\P{Cc}\n\t]/gu;
 
@@ -95,7 +96,7 @@ function cleanRows(rows: RawRow[]): RawRow[] {
   }
   return rows
     .map(({ rowNumber, cells }) => ({ rowNumber, cells: cells.map(cleanCell) }))
-    .filter(({ cells }) => cells.some(Boolean));
+    .filter(({ cells }) => !cells.every(cell => EMPTY_OR_DIVIDER.test(cell)));
 }
 
 /** Reads a CSV file as one sheet, and a workbook as one sheet for each tab. Throws `SheetError`. */
