@@ -4,8 +4,8 @@ import {
   type FlashListRef,
 } from '@shopify/flash-list';
 import type { ReactElement, Ref } from 'react';
-import { View, type ViewProps } from 'react-native';
 import { useBottomInset } from '../hooks';
+import { ListCell } from './ListCell';
 
 interface ScreenListProps<Row> extends FlashListProps<Row> {
   ref?: Ref<FlashListRef<Row>>;
@@ -16,11 +16,6 @@ const KEEP_SCROLL_OFFSET = { disabled: true };
 
 /** FlashList's default on a phone. In a browser it would draw twice as far. */
 const DRAW_DISTANCE = 250;
-
-/** The id lets a browser find the cells and keep them in reading order. */
-function ListCell(props: ViewProps): ReactElement {
-  return <View testID="list-cell" {...props} />;
-}
 
 /** A screen's recycling list, with room for the tab bar. */
 export function ScreenList<Row>(props: ScreenListProps<Row>): ReactElement {

@@ -34,7 +34,14 @@ const ZOOM_GESTURES = {
     await page.mouse.move(x, y);
     await page.mouse.wheel(0, -500);
   },
-  'a double tap': (page, { x, y }) => page.mouse.dblclick(x, y),
+  'a double tap': async (page, { x, y }) => {
+    // While the other screens load, the page can take the second tap too late.
+    await page.waitForLoadState('networkidle');
+    await page.evaluate(
+      () => new Promise(resolve => requestIdleCallback(resolve)),
+    );
+    await page.mouse.dblclick(x, y);
+  },
 };
 
 for (const [gestureName, performGesture] of Object.entries(ZOOM_GESTURES)) {

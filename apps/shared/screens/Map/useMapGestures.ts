@@ -23,7 +23,7 @@ const MOMENTUM_DURATION_MS = 600;
 /** A cubic ease-out starts at three times its average speed, which must equal the finger's. */
 const MOMENTUM_SECONDS = MOMENTUM_DURATION_MS / 1000 / 3;
 const MIN_MOMENTUM_SPEED = 150;
-const DOUBLE_TAP_DELAY_MS = 200;
+const DOUBLE_TAP_DELAY_MS = 300;
 const MAX_TAP_DISTANCE = 12;
 const MAX_DOUBLE_TAP_DISTANCE = 32;
 
